@@ -1,0 +1,30 @@
+import { en } from './locales/en';
+import { fr } from './locales/fr';
+import { createTranslator } from './translator';
+
+/** Replaces each message of `messages` with its sorted placeholders. */
+function extractPlaceholders(messages) {
+  if (typeof messages === 'string') return [...new Set(messages.match(/%\{\w+\}/g))].sort();
+  return Object.fromEntries(
+    Object.entries(messages).map(([key, value]) => [key, extractPlaceholders(value)]),
+  );
+}
+
+test('French has the keys and placeholders of English', () => {
+  expect(extractPlaceholders(fr)).toEqual(extractPlaceholders(en));
+});
+
+test.each([
+  ['en', 0, '0 members'],
+  ['en', 1, '1 member'],
+  ['fr', 0, '0 adhérent'],
+  ['fr', 2, '2 adhérents'],
+])('pluralises in %s for a count of %i', (language, count, expectedText) => {
+  expect(createTranslator(language).t('common.memberCount', { count })).toBe(expectedText);
+});
+
+test('shows both years of a range that crosses a new year', () => {
+  const range = { startDate: '2026-12-19', endDate: '2027-01-03' };
+
+  expect(createTranslator('en').formatDateRange(range)).toBe('19 Dec 2026 – 3 Jan 2027');
+});

@@ -1,0 +1,42 @@
+import { File } from 'expo-file-system';
+import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
+
+// The main file goes last, so that an interrupted deletion leaves no log beside a new database.
+const DATABASE_FILE_SUFFIXES = ['-wal', '-shm', '-journal', ''];
+
+function getDatabaseFile(fileName) {
+  return new File(`file://${defaultDatabaseDirectory}`, fileName);
+}
+
+/** Opens `name` with expo-sqlite, whether or not that build has SQLCipher. */
+export async function openConnection(name) {
+  const database = await openDatabaseAsync(name, { useNewConnection: true });
+  return {
+    exec: (sql) => database.execAsync(sql),
+    run: (sql, parameters) => database.runAsync(sql, parameters),
+    all: (sql, parameters) => database.getAllAsync(sql, parameters),
+    close: () => database.closeAsync(),
+  };
+}
+
+export const sqlite = {
+  async openDatabase(name) {
+    const connection = await openConnection(name);
+    // Without SQLCipher, PRAGMA key succeeds and the file is written as plaintext.
+    const versions = await connection.all('PRAGMA cipher_version', []);
+    if (versions.length === 0) {
+      await connection.close();
+      throw new Error('expo-sqlite was built without SQLCipher: cipher_version returned no row');
+    }
+    return connection;
+  },
+
+  hasDatabase: async (name) => getDatabaseFile(name).exists,
+
+  async deleteDatabase(name) {
+    for (const suffix of DATABASE_FILE_SUFFIXES) {
+      const file = getDatabaseFile(name + suffix);
+      if (file.exists) file.delete();
+    }
+  },
+};

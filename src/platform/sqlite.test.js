@@ -1,0 +1,51 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import { sqlite } from './sqlite';
+
+const mockExistingUris = new Set();
+
+jest.mock('expo-sqlite', () => ({
+  defaultDatabaseDirectory: '/data/SQLite',
+  openDatabaseAsync: jest.fn(),
+}));
+jest.mock('expo-file-system', () => ({
+  File: function createFile(directory, name) {
+    const uri = `${directory}/${name}`;
+    return { exists: mockExistingUris.has(uri), delete: () => mockExistingUris.delete(uri) };
+  },
+}));
+
+function mockNativeDatabase(cipherVersionRows) {
+  const database = {
+    getAllAsync: jest.fn().mockResolvedValue(cipherVersionRows),
+    runAsync: jest.fn(),
+    closeAsync: jest.fn(),
+  };
+  openDatabaseAsync.mockResolvedValue(database);
+  return database;
+}
+
+test('refuses and closes a build without SQLCipher', async () => {
+  const database = mockNativeDatabase([]);
+
+  await expect(sqlite.openDatabase('test.db')).rejects.toThrow('without SQLCipher');
+  expect(database.closeAsync).toHaveBeenCalled();
+});
+
+test('binds parameters as a positional array', async () => {
+  const database = mockNativeDatabase([{ cipher_version: '4.7.0' }]);
+  const connection = await sqlite.openDatabase('test.db');
+
+  await connection.run('DELETE FROM members WHERE id = ?', ['m1']);
+
+  expect(database.runAsync).toHaveBeenCalledWith('DELETE FROM members WHERE id = ?', ['m1']);
+});
+
+test('deletes a database with its log files and no other file', async () => {
+  for (const name of ['test.db', 'test.db-wal', 'test.db-shm', 'other.db']) {
+    mockExistingUris.add(`file:///data/SQLite/${name}`);
+  }
+
+  await sqlite.deleteDatabase('test.db');
+
+  expect([...mockExistingUris]).toEqual(['file:///data/SQLite/other.db']);
+});

@@ -1,0 +1,25 @@
+import { insertMembers, selectMembers } from '../db/members';
+import { getTimestamp } from './clock';
+import { assertCanAddMember } from './memberLimit';
+import { memberSchema } from './schemas/member';
+
+/** Lists the unarchived members who match `filters.query`, by last name, then first name. */
+export function listMembers({ database }, filters = {}) {
+  return selectMembers(database, filters);
+}
+
+/** Creates a member and returns the id. Throws MEMBER_LIMIT_ERROR at the free limit. */
+export async function createMember(context, input) {
+  const timestamp = getTimestamp(context);
+  const member = {
+    ...memberSchema.parse(input),
+    id: context.platform.crypto.createId(),
+    createdAt: timestamp,
+    updatedAt: timestamp,
+  };
+  await context.database.transaction(async (transaction) => {
+    await assertCanAddMember(context, transaction);
+    await insertMembers(transaction, [member]);
+  });
+  return member.id;
+}

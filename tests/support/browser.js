@@ -1,0 +1,26 @@
+const { test: baseTest, expect } = require('@playwright/test');
+
+/** Playwright's `test`, which also fails on any console error, console warning or uncaught error. */
+const test = baseTest.extend({
+  async page({ page }, runTest) {
+    const problems = [];
+    page.on('pageerror', (error) => problems.push(error.message));
+    page.on('console', (message) => {
+      if (['error', 'warning'].includes(message.type())) problems.push(message.text());
+    });
+    await runTest(page);
+    expect(problems).toEqual([]);
+  },
+});
+
+/** Locates a control by its whole accessible name, or by a pattern. */
+function getControl(page, name, role = 'button') {
+  return page.getByRole(role, { name, exact: true });
+}
+
+/** Locates text on the screen in front; covered screens stay in the document. */
+function getVisibleText(page, text) {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+module.exports = { test, expect, getControl, getVisibleText };

@@ -1,0 +1,61 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { Database } from '@signalapp/sqlcipher';
+
+function executeStatement(database, sql, execute) {
+  const statement = database.prepare(sql);
+  try {
+    return execute(statement);
+  } finally {
+    statement.close();
+  }
+}
+
+/**
+ * The sqlite adapter on real SQLCipher files in `directory`. Like the device's, it prepares each
+ * statement anew. `onStatement(sql)` runs before each one, to observe it or to throw in its place.
+ */
+export function createNodeSqlite(directory) {
+  const openDatabases = new Set();
+
+  function closeDatabase(database) {
+    if (openDatabases.delete(database)) database.close();
+  }
+
+  const sqlite = {
+    onStatement: null,
+    getPath: (name) => path.join(directory, name),
+
+    async openDatabase(name) {
+      const database = new Database(sqlite.getPath(name));
+      openDatabases.add(database);
+      // The device's default, which this binding overrides.
+      database.exec('PRAGMA foreign_keys = OFF');
+      const observeCalls = (execute) => async (sql, parameters) => {
+        sqlite.onStatement?.(sql);
+        return execute(sql, parameters);
+      };
+      return {
+        exec: observeCalls((sql) => database.exec(sql)),
+        run: observeCalls((sql, parameters) =>
+          executeStatement(database, sql, (statement) => statement.run(parameters)),
+        ),
+        all: observeCalls((sql, parameters) =>
+          executeStatement(database, sql, (statement) => statement.all(parameters)),
+        ),
+        close: async () => closeDatabase(database),
+      };
+    },
+
+    hasDatabase: async (name) => fs.existsSync(sqlite.getPath(name)),
+
+    async deleteDatabase(name) {
+      for (const suffix of ['-wal', '-shm', '-journal', '']) {
+        fs.rmSync(sqlite.getPath(name + suffix), { force: true });
+      }
+    },
+
+    closeAll: () => openDatabases.forEach(closeDatabase),
+  };
+  return sqlite;
+}
