@@ -1,0 +1,26 @@
+import { useController } from 'react-hook-form';
+import { DateTimeInput } from './DateTimeInput';
+import { Field } from './Field';
+
+/** The date or time field `name` of the surrounding form. Unless required, it can be cleared. */
+export function DateTimeField({ name, label, isRequired, hint, onValueChange, ...inputProps }) {
+  const { field, fieldState } = useController({ name });
+
+  function changeValue(value) {
+    onValueChange?.(value, field.value);
+    field.onChange(value);
+  }
+
+  return (
+    <Field label={label} isRequired={isRequired} hint={hint} error={fieldState.error}>
+      <DateTimeInput
+        label={label}
+        value={field.value}
+        onChange={changeValue}
+        isClearable={!isRequired}
+        hasError={fieldState.invalid}
+        {...inputProps}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../hooks/translation';
+import { Columns } from '../ui/Columns';
+import { Text } from '../ui/Text';
+
+/** A control with its label above and its validation `error` below. */
+export function Field({ label, isRequired, hint, error, children }) {
+  const { formatValidationMessage } = useTranslation();
+  return (
+    <View style={styles.field}>
+      <Text variant="caption" weight="semibold" colour="secondary">
+        {isRequired ? `${label} *` : label}
+      </Text>
+      {children}
+      {error && (
+        <Text variant="caption" colour="red" role="alert">
+          {formatValidationMessage(error.message)}
+        </Text>
+      )}
+      {hint && !error ? (
+        <Text variant="caption" colour="secondary">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+/** Fields side by side, stacked when the screen is narrow or the text is large. */
+export function FieldRow({ children }) {
+  return <Columns minWidth={140}>{children}</Columns>;
+}
+
+const styles = StyleSheet.create({ field: { gap: 4 } });

@@ -1,0 +1,88 @@
+import { Picker } from '@react-native-picker/picker';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { Platform, StyleSheet, View } from 'react-native';
+import { createStyleHook } from '../../hooks/theme';
+import { useTranslation } from '../../hooks/translation';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+import { Field } from './Field';
+import { PickerBox } from './PickerBox';
+
+// The native pickers turn values into strings, so they are given indexes.
+function OptionPicker({ label, options, selectedIndex, onChange, ...pickerProps }) {
+  return (
+    <Picker
+      aria-label={label}
+      accessibilityLabel={label}
+      prompt={label}
+      selectedValue={String(selectedIndex)}
+      onValueChange={(index) => onChange(options[Number(index)].value)}
+      {...pickerProps}
+    >
+      {options.map((option, index) => (
+        <Picker.Item key={String(option.value)} label={option.label} value={String(index)} />
+      ))}
+    </Picker>
+  );
+}
+
+/** The iOS picker is a tall wheel, so it opens in a sheet. */
+function WheelSelect({ boxProps, pickerProps }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <PickerBox {...boxProps} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title={boxProps.label} isDraggable={false} onClose={() => setIsOpen(false)}>
+          <OptionPicker {...pickerProps} itemStyle={styles.wheelItem} />
+          <Button label={t('common.actions.done')} onPress={() => setIsOpen(false)} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+/** The Android picker opens its own dialog, so it lies invisibly over the box. */
+function DialogSelect({ boxProps, pickerProps }) {
+  const styles = useStyles();
+  return (
+    <View>
+      <PickerBox {...boxProps} />
+      <OptionPicker {...pickerProps} style={[StyleSheet.absoluteFill, styles.invisible]} />
+    </View>
+  );
+}
+
+const Select = Platform.OS === 'ios' ? WheelSelect : DialogSelect;
+
+/**
+ * The single-choice field `name` of the surrounding form. `options` are `{ value, label }` and must
+ * include the current value; an optional field has one whose value is null.
+ */
+export function SelectField({ name, label, isRequired, hint, options }) {
+  const { field, fieldState } = useController({ name });
+  const selectedIndex = options.findIndex((option) => option.value === field.value);
+  const selectedLabel = options[selectedIndex]?.label;
+  return (
+    <Field label={label} isRequired={isRequired} hint={hint} error={fieldState.error}>
+      <Select
+        boxProps={{
+          label,
+          text: field.value === null ? null : selectedLabel,
+          placeholder: selectedLabel,
+          icon: 'chevron-down',
+          hasError: fieldState.invalid,
+        }}
+        pickerProps={{ label, options, selectedIndex, onChange: field.onChange }}
+      />
+    </Field>
+  );
+}
+
+const useStyles = createStyleHook(({ colours }) => ({
+  wheelItem: { color: colours.text },
+  invisible: { opacity: 0 },
+}));

@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import { MARKED_STATUSES } from '../../config/attendance';
+import { useCountsByStatus } from '../../hooks/marks';
+import { useTranslation } from '../../hooks/translation';
+import { STATUS_APPEARANCE } from '../../theme/statusAppearance';
+import { calculateAttendanceRate } from '../../utils/attendanceRate';
+import { Badge } from '../ui/Badge';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Text } from '../ui/Text';
+
+export function RollProgress({ sessionKey, memberCount }) {
+  const { t } = useTranslation();
+  const countsByStatus = useCountsByStatus(sessionKey);
+  const { attendedCount } = calculateAttendanceRate(countsByStatus);
+  const segments = MARKED_STATUSES.map((status) => ({
+    status,
+    ...STATUS_APPEARANCE[status],
+    value: countsByStatus[status] ?? 0,
+  }));
+  const remainder = countsByStatus.unmarked
+    ? t('roll.toMark', { count: countsByStatus.unmarked })
+    : t('common.memberCount', { count: memberCount });
+
+  return (
+    <View style={styles.container}>
+      <ProgressBar label={t('roll.progress')} segments={segments} total={memberCount} />
+      <View style={styles.counts}>
+        <Text variant="caption" colour="secondary" numberOfLines={1} style={styles.summary}>
+          <Text variant="link">{t('roll.here', { count: attendedCount })}</Text> · {remainder}
+        </Text>
+        <View style={styles.badges}>
+          {segments
+            .filter((segment) => segment.value > 0)
+            .map(({ status, accent, icon, value }) => (
+              <Badge
+                key={status}
+                accessible
+                role="group"
+                aria-label={`${t(`common.status.${status}`)}, ${value}`}
+                accent={accent}
+                icon={icon}
+                label={value}
+              />
+            ))}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 8 },
+  // One line of fixed height, so that rows never move under the finger as counts appear.
+  counts: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: 24 },
+  summary: { flex: 1 },
+  badges: { flexDirection: 'row', gap: 4 },
+});

@@ -1,0 +1,29 @@
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+
+const ICONS = {
+  checkbox: { checked: 'checkbox', unchecked: 'square-outline' },
+  radio: { checked: 'checkmark-circle', unchecked: 'ellipse-outline' },
+};
+
+/** A ListRow that is a `checkbox` or a `radio`. */
+export function ChoiceRow({ role = 'checkbox', isChecked, trailing, ...rowProps }) {
+  return (
+    <ListRow
+      role={role}
+      aria-checked={isChecked}
+      hasChevron={false}
+      trailing={
+        <>
+          {trailing}
+          <Icon
+            name={isChecked ? ICONS[role].checked : ICONS[role].unchecked}
+            size={26}
+            colour={isChecked ? 'link' : 'placeholder'}
+          />
+        </>
+      }
+      {...rowProps}
+    />
+  );
+}

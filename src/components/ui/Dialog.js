@@ -1,0 +1,69 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useHardwareBack } from '../../hooks/navigation';
+import { createStyleHook } from '../../hooks/theme';
+import { BACKDROP_OPACITY, MAX_WIDTHS, SCREEN_MARGIN } from '../../theme/metrics';
+import { Button } from './Button';
+import { IconSquare } from './IconSquare';
+import { Text } from './Text';
+
+/** Drawn by OverlayHost. Screens open one with useDialog or useConfirmation. */
+export function Dialog({ title, message, icon, accent, actions, onAnswer }) {
+  const styles = useStyles();
+  const dismissDialog = () => onAnswer(null);
+  useHardwareBack(dismissDialog);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <View style={[StyleSheet.absoluteFill, styles.backdrop]} />
+      <SafeAreaView style={styles.container}>
+        <View
+          role="alertdialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={dismissDialog}
+          style={styles.dialog}
+        >
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            {icon && <IconSquare icon={icon} accent={accent} size={44} />}
+            <Text variant="title" role="heading">
+              {title}
+            </Text>
+            {message ? <Text colour="secondary">{message}</Text> : null}
+            <View style={styles.actions}>
+              {actions.map(({ label, value, variant = 'secondary' }) => (
+                <Button
+                  key={label}
+                  label={label}
+                  variant={variant}
+                  onPress={() => onAnswer(value)}
+                />
+              ))}
+            </View>
+          </ScrollView>
+        </View>
+      </SafeAreaView>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colours }) => ({
+  backdrop: { backgroundColor: colours.backdrop, opacity: BACKDROP_OPACITY },
+  container: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SCREEN_MARGIN },
+  dialog: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_WIDTHS.dialog,
+    borderRadius: 20,
+    borderWidth: 1,
+    borderColor: colours.border,
+    backgroundColor: colours.surface,
+  },
+  content: { padding: 20, gap: 10 },
+  actions: { gap: 8, marginTop: 8 },
+}));

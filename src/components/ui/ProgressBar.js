@@ -1,0 +1,45 @@
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { createStyleHook, useTheme } from '../../hooks/theme';
+import { useTransitionStyle } from '../../hooks/transition';
+import { RADII } from '../../theme/metrics';
+
+/** `segments` are `{ accent, value }`, drawn in order as shares of `total`. */
+export function ProgressBar({ label, segments, total, style }) {
+  const styles = useStyles();
+  const { accents } = useTheme();
+  const transition = useTransitionStyle('width');
+  const sum = segments.reduce((subtotal, segment) => subtotal + segment.value, 0);
+  const scale = Math.max(total, sum) || 1;
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round((100 * sum) / scale)}
+      style={[styles.track, style]}
+    >
+      {segments.map(({ accent, value }) => (
+        <Animated.View
+          key={accent}
+          style={[
+            transition,
+            { width: `${(100 * value) / scale}%`, backgroundColor: accents[accent].edge },
+          ]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colours }) => ({
+  track: {
+    flexDirection: 'row',
+    height: 8,
+    borderRadius: RADII.pill,
+    overflow: 'hidden',
+    backgroundColor: colours.border,
+  },
+}));

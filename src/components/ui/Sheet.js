@@ -1,0 +1,129 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useLayoutEffect, useRef } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch } from 'react-redux';
+import { useHardwareBack } from '../../hooks/navigation';
+import { createStyleHook } from '../../hooks/theme';
+import { useTranslation } from '../../hooks/translation';
+import { registerSheet, unregisterSheet } from '../../store/overlaySlice';
+import {
+  BACKDROP_OPACITY,
+  MAX_WIDTHS,
+  RADII,
+  SCREEN_MARGIN,
+  TRANSITION_MS,
+} from '../../theme/metrics';
+import { Text } from './Text';
+
+const ANIMATION = { duration: TRANSITION_MS };
+
+function Backdrop(props) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={BACKDROP_OPACITY}
+      accessibilityLabel={t('common.actions.close')}
+      accessibilityHint={t('common.actions.close')}
+    />
+  );
+}
+
+// The library's own background and handle announce themselves in English, as sliders.
+function Background({ style }) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
+function SheetContent({ title, label = title, onClose, children }) {
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom + SCREEN_MARGIN;
+  return (
+    <View
+      role="dialog"
+      aria-label={label}
+      onAccessibilityEscape={onClose}
+      style={[styles.content, { paddingBottom }]}
+    >
+      {title ? (
+        <Text variant="heading" role="heading">
+          {title}
+        </Text>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+/**
+ * A bottom sheet, open for as long as it is mounted. It needs a `title`, or else a `label` for screen
+ * readers. Its content renders at the app's root, outside the form and navigation contexts.
+ */
+export function Sheet({ onClose, isDraggable = true, ...contentProps }) {
+  const modalRef = useRef(null);
+  const dispatch = useDispatch();
+  const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  useHardwareBack(onClose);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current.present();
+    dispatch(registerSheet());
+    return () => dispatch(unregisterSheet());
+  }, [dispatch]);
+
+  // Unmounting also ends in onDismiss, by which time the owner may have opened another sheet.
+  function handleDismiss() {
+    if (modalRef.current) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      enableContentPanningGesture={isDraggable}
+      animationConfigs={ANIMATION}
+      topInset={insets.top + SCREEN_MARGIN}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTHS.form) / 2) }}
+    >
+      {/* A layout effect unregisters the scroll view while its ref is still attached. */}
+      <BottomSheetScrollView focusHook={useLayoutEffect} keyboardShouldPersistTaps="handled">
+        <SheetContent onClose={onClose} {...contentProps} />
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createStyleHook(({ colours }) => ({
+  background: {
+    pointerEvents: 'none',
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+    backgroundColor: colours.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    margin: 10,
+    borderRadius: RADII.pill,
+    opacity: 0.4,
+    backgroundColor: colours.placeholder,
+  },
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, gap: 10 },
+}));

@@ -1,0 +1,36 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+import { useForm } from 'react-hook-form';
+import { useConfirmation } from './feedback';
+import { useTranslation } from './translation';
+
+export function useSchemaForm(schema, defaultValues) {
+  return useForm({ resolver: zodResolver(schema), defaultValues });
+}
+
+/** Asks before the screen closes while `hasChanges`. Returns a function that lifts the guard. */
+export function useDiscardGuard(hasChanges) {
+  const navigation = useNavigation();
+  const confirm = useConfirmation();
+  const { t } = useTranslation();
+  const isLiftedRef = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    const canLeave =
+      isLiftedRef.current ||
+      (await confirm({
+        title: t('common.discard.title'),
+        message: t('common.discard.message'),
+        confirmLabel: t('common.discard.confirm'),
+        cancelLabel: t('common.discard.cancel'),
+        isDestructive: true,
+      }));
+    if (canLeave) navigation.dispatch(data.action);
+  });
+
+  return function liftGuard() {
+    isLiftedRef.current = true;
+  };
+}

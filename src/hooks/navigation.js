@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import { NavigationContext } from 'expo-router/react-navigation';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useSyncExternalStore,
+} from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Set inside the detail pane of a SplitView, to `{ onClose, isBesideList }`. */
+export const DetailPaneContext = createContext(null);
+
+/** Like useIsFocused, but also usable outside a screen, where it is always true. */
+export function useIsScreenFocused() {
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (onChange) => {
+      const unsubscribers = ['focus', 'blur'].map((type) =>
+        navigation?.addListener(type, onChange),
+      );
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
+
+function navigateBack() {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** Returns a function that closes the current screen, or the detail pane that holds it. */
+export function useCloseScreen() {
+  return useContext(DetailPaneContext)?.onClose ?? navigateBack;
+}
+
+/** Runs `onBack` in place of Android's back action while `isEnabled`. */
+export function useHardwareBack(onBack, isEnabled = true) {
+  const handleBack = useEffectEvent(() => onBack());
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled]);
+}

@@ -1,0 +1,43 @@
+import { useDispatch } from 'react-redux';
+import { addMembersToRoll, getRoll, removeMemberFromRoll, resetRoll } from '../services/rolls';
+import { clearUndoStack, loadMarks } from '../store/rollSlice';
+import { useServiceMutation, useServiceQuery } from './services';
+
+/** Reads a session and its roster, and loads its marks into the store, where rows select them. */
+export function useRoll(sessionKey) {
+  const dispatch = useDispatch();
+
+  async function loadRoll(context, input) {
+    const roll = await getRoll(context, input);
+    dispatch(loadMarks({ sessionKey, members: roll.members }));
+    return roll;
+  }
+
+  return useServiceQuery('roll', loadRoll, { sessionKey });
+}
+
+export function useRoster(sessionKey) {
+  return useServiceQuery('roster', getRoll, { sessionKey }, { select: (roll) => roll.members });
+}
+
+export function useAddMembersToRoll() {
+  return useServiceMutation(addMembersToRoll);
+}
+
+/** For a `service` that deletes marks, after which Undo would bring some of them back. */
+function useIrreversibleMutation(service) {
+  const dispatch = useDispatch();
+  const runService = useServiceMutation(service);
+  return (input) => {
+    dispatch(clearUndoStack(input));
+    return runService(input);
+  };
+}
+
+export function useRemoveMemberFromRoll() {
+  return useIrreversibleMutation(removeMemberFromRoll);
+}
+
+export function useResetRoll() {
+  return useIrreversibleMutation(resetRoll);
+}
