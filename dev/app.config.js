@@ -1,0 +1,7 @@
+const appConfig = require('../app.config');
+
+module.exports = {
+  ...appConfig,
+  platforms: [...appConfig.platforms, 'web'],
+  web: { bundler: 'metro', output: 'single' },
+};

@@ -1,0 +1,28 @@
+import { TextInput } from 'react-native';
+import { datePicker } from './datePicker';
+import { files, shareSheet } from './files';
+import { photoStore } from './photoStore';
+import { printer } from './printer';
+import { keyStore, sqlite } from './storage';
+
+const doNothing = async () => {};
+
+/** Returns stand-ins for the adapters that cannot run in a browser. */
+export function createBrowserAdapters() {
+  // BottomSheetTextInput calls this on blur, and react-native-web has it under its former name.
+  TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
+
+  return {
+    biometrics: { isAvailable: async () => false },
+    datePicker,
+    files,
+    haptics: { signalSelection: doNothing, signalSuccess: doNothing },
+    keyStore,
+    photoStore,
+    printer,
+    privacy: { hideAppSwitcherSnapshot: doNothing, showAppSwitcherSnapshot: doNothing },
+    shareSheet,
+    sqlite,
+    systemAppearance: { setAppearance: doNothing },
+  };
+}
