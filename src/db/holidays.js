@@ -1,0 +1,3 @@
+export function selectHolidays(database) {
+  return database.all('SELECT * FROM holidays ORDER BY startDate, endDate');
+}

@@ -1,0 +1,5 @@
+import { selectHolidays } from '../db/holidays';
+
+export function listHolidays({ database }) {
+  return selectHolidays(database);
+}
