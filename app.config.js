@@ -1,6 +1,8 @@
 const { version } = require('./package.json');
+const { ios: permissionTexts } = require('./assets/locales/en.json');
 
 const APPLICATION_ID = 'app.rollside';
+const SPLASH_IMAGE = './assets/images/splash.png';
 
 // A debug build loads its JavaScript from Metro over the network; a release build has no network.
 const isDebugBuild = process.env.ROLLSIDE_DEBUG_BUILD === '1';
@@ -16,9 +18,20 @@ module.exports = {
   platforms: ['ios', 'android'],
   orientation: 'default',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  icon: './assets/images/icon.png',
+  locales: { en: './assets/locales/en.json', fr: './assets/locales/fr.json' },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
   android: {
     package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/android-foreground.png',
+      monochromeImage: './assets/images/android-monochrome.png',
+      backgroundColor: '#2563EB',
+    },
     allowBackup: false,
     predictiveBackGestureEnabled: false,
     blockedPermissions: blockedPermissions.map((name) => `android.permission.${name}`),
@@ -27,16 +40,25 @@ module.exports = {
     ['expo-router', { sitemap: false }],
     ['expo-sqlite', { useSQLCipher: true, enableFTS: false }],
     'expo-secure-store',
-    ['expo-local-authentication', { faceIDPermission: 'Unlock your register with Face ID.' }],
+    ['expo-local-authentication', { faceIDPermission: permissionTexts.NSFaceIDUsageDescription }],
     [
       'expo-image-picker',
       {
-        cameraPermission: 'Take a photo of a member. It stays on this device.',
-        photosPermission: 'Choose a photo of a member. It stays on this device.',
+        cameraPermission: permissionTexts.NSCameraUsageDescription,
+        photosPermission: permissionTexts.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
+    [
+      'expo-splash-screen',
+      {
+        image: SPLASH_IMAGE,
+        imageWidth: 180,
+        backgroundColor: '#F8FAFC',
+        dark: { image: SPLASH_IMAGE, backgroundColor: '#0B1120' },
+      },
+    ],
     '@react-native-community/datetimepicker',
   ],
 };

@@ -1,7 +1,11 @@
 const appConfig = require('../app.config');
 
+// Native projects are generated from the root, so their settings and relative paths stay there.
+const { icon, locales, plugins, android, ...sharedConfig } = appConfig;
+
 module.exports = {
-  ...appConfig,
+  ...sharedConfig,
   platforms: [...appConfig.platforms, 'web'],
-  web: { bundler: 'metro', output: 'single' },
+  android: { package: android.package },
+  web: { bundler: 'metro', output: 'single', favicon: `../${icon}` },
 };
