@@ -1,9 +1,10 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { overlaySlice } from './overlaySlice';
+import { reportSlice } from './reportSlice';
 import { rollSlice } from './rollSlice';
 import { toastSlice } from './toastSlice';
 
-const SLICES = [overlaySlice, rollSlice, toastSlice];
+const SLICES = [overlaySlice, reportSlice, rollSlice, toastSlice];
 
 export function createStore() {
   return configureStore({
