@@ -1,13 +1,13 @@
-import { normalizeSearchText, splitSearchTerms } from '../utils/text';
-import { insertRows } from './rows';
+import { deriveSearchColumns } from './memberSearch';
+import { insertRows, JSON_LIST, updateRow } from './rows';
 
-function deriveSearchColumns({ firstName, lastName, licenceNo, phone }) {
-  const phoneDigits = phone?.replace(/\D/g, '');
-  return {
-    // A tab sorts before every letter and before the space, so "Le Zoé" precedes "Le Gall Anne".
-    sortName: `${normalizeSearchText(lastName)}\t${normalizeSearchText(firstName)}`,
-    searchText: normalizeSearchText([firstName, lastName, licenceNo, phoneDigits].join(' ')),
-  };
+/** Inserts `links`, each `{ memberId, groupId }`, skipping those that exist. */
+export function insertMemberGroups(database, links) {
+  return insertRows(database, 'memberGroups', links, 'ON CONFLICT DO NOTHING');
+}
+
+function toGroupLinks({ id, groupIds }) {
+  return groupIds.map((groupId) => ({ memberId: id, groupId }));
 }
 
 /** Inserts `members`, each with its `groupIds`. */
@@ -17,11 +17,44 @@ export async function insertMembers(database, members) {
     'members',
     members.map(({ groupIds, ...member }) => ({ ...member, ...deriveSearchColumns(member) })),
   );
-  await insertRows(
-    database,
-    'memberGroups',
-    members.flatMap(({ id, groupIds }) => groupIds.map((groupId) => ({ memberId: id, groupId }))),
+  await insertMemberGroups(database, members.flatMap(toGroupLinks));
+}
+
+/** Sets the columns of `fields`, which must include both names, `licenceNo` and `phone`. */
+export function updateMember(database, memberId, fields) {
+  return updateRow(database, 'members', memberId, { ...fields, ...deriveSearchColumns(fields) });
+}
+
+export async function replaceMemberGroups(database, memberId, groupIds) {
+  await database.run('DELETE FROM memberGroups WHERE memberId = ?', [memberId]);
+  await insertMemberGroups(database, toGroupLinks({ id: memberId, groupIds }));
+}
+
+export function updateMembersCategory(database, { memberIds, categoryId, updatedAt }) {
+  return database.run(`UPDATE members SET categoryId = ?, updatedAt = ? WHERE id IN ${JSON_LIST}`, [
+    categoryId,
+    updatedAt,
+    JSON.stringify(memberIds),
+  ]);
+}
+
+export function updateMembersArchived(database, { memberIds, isArchived, updatedAt }) {
+  return database.run(`UPDATE members SET archived = ?, updatedAt = ? WHERE id IN ${JSON_LIST}`, [
+    Number(isArchived),
+    updatedAt,
+    JSON.stringify(memberIds),
+  ]);
+}
+
+/** Deletes the members and the report presets filtered on them. Foreign keys delete the rest. */
+export async function deleteMemberRows(database, memberIds) {
+  const parameters = [JSON.stringify(memberIds)];
+  await database.run(
+    `DELETE FROM reportPresets
+     WHERE EXISTS (SELECT 1 FROM json_tree(filters) AS node WHERE node.atom IN ${JSON_LIST})`,
+    parameters,
   );
+  await database.run(`DELETE FROM members WHERE id IN ${JSON_LIST}`, parameters);
 }
 
 /** Counts all members, archived ones included. */
@@ -30,12 +63,19 @@ export async function countMembers(database) {
   return memberCount;
 }
 
-export function selectMembers(database, { query = '' }) {
-  const terms = splitSearchTerms(query);
+export async function selectMember(database, memberId) {
+  const member = await database.get(
+    `SELECT members.*, categories.name AS categoryName
+     FROM members LEFT JOIN categories ON categories.id = categoryId WHERE members.id = ?`,
+    [memberId],
+  );
+  return member && { ...member, archived: Boolean(member.archived) };
+}
+
+/** Selects the members who have the names and `birthDate` of `member`, ignoring case and accents. */
+export function selectMembersByIdentity(database, member) {
   return database.all(
-    `SELECT id, firstName, lastName, photoPath FROM members
-     WHERE archived = 0 ${terms.map(() => 'AND instr(searchText, ?)').join(' ')}
-     ORDER BY sortName`,
-    terms,
+    'SELECT id, firstName, lastName, birthDate, archived FROM members WHERE sortName = ? AND birthDate IS ?',
+    [deriveSearchColumns(member).sortName, member.birthDate],
   );
 }

@@ -1,11 +1,12 @@
-import { insertMembers, selectMembers } from '../db/members';
-import { getTimestamp } from './clock';
+import { insertMembers } from '../db/members';
+import { selectMembers } from '../db/memberSearch';
+import { getTimestamp, getToday } from './clock';
 import { assertCanAddMember } from './memberLimit';
 import { memberSchema } from './schemas/member';
 
-/** Lists the unarchived members who match `filters.query`, by last name, then first name. */
-export function listMembers({ database }, filters = {}) {
-  return selectMembers(database, filters);
+/** Lists the members who match `filters`, by last name, then first name. */
+export function listMembers(context, filters = {}) {
+  return selectMembers(context.database, { ...filters, today: getToday(context) });
 }
 
 /** Creates a member and returns the id. Throws MEMBER_LIMIT_ERROR at the free limit. */
