@@ -4,18 +4,21 @@ import { Field } from './Field';
 
 /** The date or time field `name` of the surrounding form. Unless required, it can be cleared. */
 export function DateTimeField({ name, label, isRequired, hint, onValueChange, ...inputProps }) {
-  const { field, fieldState } = useController({ name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ name });
 
-  function changeValue(value) {
-    onValueChange?.(value, field.value);
-    field.onChange(value);
+  function changeValue(newValue) {
+    onValueChange?.(newValue, value);
+    onChange(newValue);
   }
 
   return (
-    <Field label={label} isRequired={isRequired} hint={hint} error={fieldState.error}>
+    <Field ref={ref} label={label} isRequired={isRequired} hint={hint} error={fieldState.error}>
       <DateTimeInput
         label={label}
-        value={field.value}
+        value={value}
         onChange={changeValue}
         isClearable={!isRequired}
         hasError={fieldState.invalid}

@@ -32,14 +32,25 @@ function InlinePickerPanel({ label, mode, initialValue, onConfirm }) {
   );
 }
 
-/** Picks a `date` or a `time`, by `mode`, with the platform's picker. `value` may be null. */
-export function DateTimeInput({ label, mode = 'date', value, onChange, isClearable, ...boxProps }) {
+/**
+ * Picks a `date` or a `time`, by `mode`, with the platform's picker. While `value` is null the
+ * picker opens on `initialValue`.
+ */
+export function DateTimeInput({
+  label,
+  mode = 'date',
+  value,
+  initialValue,
+  onChange,
+  isClearable,
+  ...boxProps
+}) {
   const { datePicker } = usePlatform();
   const { formatDate } = useTranslation();
   const today = useToday();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isDate = mode === 'date';
-  const pickerValue = value ?? (isDate ? today : DEFAULT_TIME);
+  const pickerValue = value ?? initialValue ?? (isDate ? today : DEFAULT_TIME);
 
   function openPicker() {
     Keyboard.dismiss();

@@ -1,13 +1,22 @@
+import { useContext, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../hooks/translation';
 import { Columns } from '../ui/Columns';
+import { ScrollToViewContext } from '../ui/ScrollBody';
 import { Text } from '../ui/Text';
 
-/** A control with its label above and its validation `error` below. */
-export function Field({ label, isRequired, hint, error, children }) {
+/**
+ * A control with its label above and its validation `error` below. A picker cannot take the focus,
+ * so it gives the form this `ref`, whose `focus` scrolls the field into view.
+ */
+export function Field({ ref, label, isRequired, hint, error, children }) {
   const { formatValidationMessage } = useTranslation();
+  const viewRef = useRef(null);
+  const scrollToView = useContext(ScrollToViewContext);
+  useImperativeHandle(ref, () => ({ focus: () => scrollToView?.(viewRef.current) }));
+
   return (
-    <View style={styles.field}>
+    <View ref={viewRef} style={styles.field}>
       <Text variant="caption" weight="semibold" colour="secondary">
         {isRequired ? `${label} *` : label}
       </Text>

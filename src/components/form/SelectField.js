@@ -13,7 +13,6 @@ import { PickerBox } from './PickerBox';
 function OptionPicker({ label, options, selectedIndex, onChange, ...pickerProps }) {
   return (
     <Picker
-      aria-label={label}
       accessibilityLabel={label}
       prompt={label}
       selectedValue={String(selectedIndex)}
@@ -63,20 +62,23 @@ const Select = Platform.OS === 'ios' ? WheelSelect : DialogSelect;
  * include the current value; an optional field has one whose value is null.
  */
 export function SelectField({ name, label, isRequired, hint, options }) {
-  const { field, fieldState } = useController({ name });
-  const selectedIndex = options.findIndex((option) => option.value === field.value);
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ name });
+  const selectedIndex = options.findIndex((option) => option.value === value);
   const selectedLabel = options[selectedIndex]?.label;
   return (
-    <Field label={label} isRequired={isRequired} hint={hint} error={fieldState.error}>
+    <Field ref={ref} label={label} isRequired={isRequired} hint={hint} error={fieldState.error}>
       <Select
         boxProps={{
           label,
-          text: field.value === null ? null : selectedLabel,
+          text: value === null ? null : selectedLabel,
           placeholder: selectedLabel,
           icon: 'chevron-down',
           hasError: fieldState.invalid,
         }}
-        pickerProps={{ label, options, selectedIndex, onChange: field.onChange }}
+        pickerProps={{ label, options, selectedIndex, onChange }}
       />
     </Field>
   );

@@ -1,7 +1,8 @@
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, useLayout } from '../../hooks/theme';
 import { MAX_WIDTHS, SCREEN_MARGIN } from '../../theme/metrics';
+import { ScrollBody } from './ScrollBody';
 
 /**
  * Owns the safe area, the keyboard and scrolling. `header` and `footer` stay fixed, the footer above
@@ -34,12 +35,7 @@ export function Screen({
       )}
       <View style={[styles.body, sideInsets, bodyInsets]}>
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[column, styles.scrollContent]}
-          >
-            {children}
-          </ScrollView>
+          <ScrollBody contentStyle={[column, styles.scrollContent]}>{children}</ScrollBody>
         ) : (
           <View style={[column, styles.body]}>{children}</View>
         )}
