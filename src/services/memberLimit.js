@@ -1,27 +1,26 @@
-import { ENTITLEMENT_GRACE_DAYS, FREE_MEMBER_LIMIT } from '../config/subscription';
+import { FREE_MEMBER_LIMIT } from '../config/subscription';
 import { countMembers } from '../db/members';
 import { selectSettings } from '../db/settings';
 import { AppError } from '../utils/AppError';
-import { DAY_MS } from '../utils/dates';
+import { isEntitled } from './entitlement';
 
 export const MEMBER_LIMIT_ERROR = 'subscription.errors.memberLimitReached';
 
-function isEntitled({ entitlementActive, entitlementCheckedAt }, now) {
-  const checkAgeMs = now.getTime() - Date.parse(entitlementCheckedAt);
-  return (
-    entitlementActive && checkAgeMs >= -DAY_MS && checkAgeMs <= ENTITLEMENT_GRACE_DAYS * DAY_MS
-  );
-}
-
 /**
- * Returns `{ isSubscribed, memberCount, remainingCount }`; `remainingCount` is Infinity when
- * subscribed. A service that adds members passes its transaction as `executor`.
+ * Returns `{ isSubscribed, isGraceExpired, memberCount, remainingCount }`. `remainingCount` is
+ * Infinity when subscribed. `isGraceExpired` means that the store's last answer was "active" but is
+ * too old to use. A service that adds members passes its transaction as `executor`.
  */
 export async function readMemberQuota({ platform }, executor) {
-  const isSubscribed = isEntitled(await selectSettings(executor), platform.clock.getNow());
+  const settings = await selectSettings(executor);
+  const isSubscribed = isEntitled(settings, platform.clock.getNow());
   const memberCount = await countMembers(executor);
-  const remainingCount = isSubscribed ? Infinity : Math.max(0, FREE_MEMBER_LIMIT - memberCount);
-  return { isSubscribed, memberCount, remainingCount };
+  return {
+    isSubscribed,
+    isGraceExpired: settings.entitlementActive && !isSubscribed,
+    memberCount,
+    remainingCount: isSubscribed ? Infinity : Math.max(0, FREE_MEMBER_LIMIT - memberCount),
+  };
 }
 
 export function getMemberQuota(context) {

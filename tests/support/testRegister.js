@@ -1,3 +1,4 @@
+import { createFakeBilling } from '../../dev/fakeBilling';
 import { insertRows } from '../../src/db/rows';
 import { updateSettings } from '../../src/db/settings';
 import { createClass } from '../../src/services/classes';
@@ -14,7 +15,8 @@ const DEFAULT_NAMES = ['Inès Aubert', 'Malo Bernard', 'Jade Chevalier'];
 
 /** Opens an empty register, past first launch, and returns its service context. */
 export async function createTestContext({ isSubscribed = true, ...platformOverrides } = {}) {
-  const context = await openRegister(createTestPlatform(platformOverrides));
+  const billing = createFakeBilling({ isActive: isSubscribed });
+  const context = await openRegister(createTestPlatform({ billing, ...platformOverrides }));
   await updateSettings(context.database, {
     passcodeOffered: true,
     entitlementActive: isSubscribed,
