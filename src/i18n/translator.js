@@ -29,6 +29,10 @@ export function createTranslator(language) {
   const formatDate = (date, style = 'medium') =>
     format(parseDate(date), t(`common.dateFormats.${style}`), { locale: DATE_LOCALES[language] });
 
+  /** `style` is weekday or weekdayShort. */
+  const formatWeekday = (weekday, style = 'weekday') =>
+    capitalizeText(formatDate(addDays(REFERENCE_SUNDAY, weekday), style));
+
   return {
     language,
     t,
@@ -38,9 +42,9 @@ export function createTranslator(language) {
       const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
       return `${formatDate(startDate, isSameYear ? 'short' : 'medium')} – ${formatDate(endDate)}`;
     },
-    /** `style` is weekday or weekdayShort. */
-    formatWeekday: (weekday, style = 'weekday') =>
-      capitalizeText(formatDate(addDays(REFERENCE_SUNDAY, weekday), style)),
+    formatWeekday,
+    formatSlotTime: ({ weekday, startTime }) =>
+      `${formatWeekday(weekday, 'weekdayShort')} ${startTime}`,
     formatTimeRange: ({ startTime, endTime }) => `${startTime} – ${endTime}`,
     /** `message` is a schema issue's: a key, optionally followed by `:` and its `count`. */
     formatValidationMessage(message) {

@@ -28,3 +28,9 @@ test('shows both years of a range that crosses a new year', () => {
 
   expect(createTranslator('en').formatDateRange(range)).toBe('19 Dec 2026 – 3 Jan 2027');
 });
+
+test('formats a slot as its short weekday and start time', () => {
+  expect(createTranslator('fr').formatSlotTime({ weekday: 3, startTime: '17:00' })).toBe(
+    'Mer. 17:00',
+  );
+});
