@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -18,6 +19,12 @@ export const imagePicker = {
     return result.canceled
       ? { status: 'cancelled' }
       : { status: 'picked', uri: result.assets[0].uri };
+  },
+
+  /** Resolves to the URI of an image picked while Android destroyed the activity, or to null. */
+  async getPendingImageUri() {
+    const result = await getPendingResultAsync();
+    return result?.assets?.[0].uri ?? null;
   },
 
   /** Re-encodes the image as a JPEG without metadata and resolves to its cache URI. */

@@ -1,7 +1,8 @@
-import { insertEmergencyContacts, selectEmergencyContacts } from '../db/emergencyContacts';
+import { selectEmergencyContacts } from '../db/emergencyContacts';
 import { selectMember } from '../db/members';
-import { deleteRow, updateRow } from '../db/rows';
+import { deleteRow } from '../db/rows';
 import { formatFullName } from '../utils/text';
+import { writeMemberRecord } from './memberRecords';
 import { emergencyContactSchema } from './schemas/member';
 
 /** Lists who to call about a member: the emergency contacts or, without any, the member. */
@@ -16,12 +17,9 @@ export function listCallTargets({ database }, { memberId }) {
 }
 
 /** Updates the contact `id`, or adds one to `memberId` when `id` is undefined. */
-export async function saveEmergencyContact({ database, platform }, { id, memberId, ...input }) {
-  const fields = emergencyContactSchema.parse(input);
-  if (id) return updateRow(database, 'emergencyContacts', id, fields);
-  return insertEmergencyContacts(database, [
-    { ...fields, id: platform.crypto.createId(), memberId },
-  ]);
+export async function saveEmergencyContact(context, { id, memberId, ...input }) {
+  const contact = { ...emergencyContactSchema.parse(input), id, memberId };
+  await writeMemberRecord(context, context.database, 'emergencyContacts', contact);
 }
 
 export function deleteEmergencyContact({ database }, { id }) {

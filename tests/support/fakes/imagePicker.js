@@ -6,6 +6,7 @@ export function createFakeImagePicker(files) {
   const picker = {
     status: 'picked',
     imageBytes: Buffer.from('JPEG image content'),
+    pendingImageUri: null,
     async pickImage() {
       if (picker.status !== 'picked') return { status: picker.status };
       return {
@@ -13,6 +14,7 @@ export function createFakeImagePicker(files) {
         uri: await writeTemporaryFile(files, 'picked.jpg', picker.imageBytes),
       };
     },
+    getPendingImageUri: async () => picker.pendingImageUri,
     resizeImage: ({ uri }) => writeTemporaryFile(files, 'resized.jpg', fs.readFileSync(uri)),
   };
   return picker;
