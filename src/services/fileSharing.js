@@ -23,14 +23,15 @@ async function writeAndCloseFile(file, writeContent) {
 }
 
 /**
- * Shares a temporary file that `writeContent(writeBytes)` fills. An incomplete file is deleted; a
- * shared one stays until the next launch, because the receiver may still be reading it.
+ * Shares a temporary file that `writeContent(writeBytes)` fills, and returns its URI. An incomplete
+ * file is deleted; a shared one stays until the next launch, as the receiver may still be reading it.
  */
 export async function shareNewFile({ platform }, { fileName, mimeType }, writeContent) {
   const file = await platform.files.createTemporaryFile(sanitizeFileName(fileName));
   try {
     await writeAndCloseFile(file, writeContent);
     await platform.shareSheet.shareFile({ uri: file.uri, mimeType });
+    return file.uri;
   } catch (error) {
     await platform.files.deleteFile(file.uri);
     throw error;
