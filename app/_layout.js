@@ -1,4 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { usePasscodeOffer } from '../src/hooks/passcode';
+import { useRestartRedirect } from '../src/hooks/startup';
+import { useEntitlementCheck } from '../src/hooks/subscription';
 import { useTheme } from '../src/hooks/theme';
 
 export const unstable_settings = { anchor: '(tabs)' };
@@ -6,6 +9,11 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function RootLayout() {
   const { isDark, colours } = useTheme();
   const contentStyle = { backgroundColor: colours.background };
+  useRestartRedirect();
+  usePasscodeOffer();
+  useEntitlementCheck();
+
+  // No route may use a native modal presentation, which would draw above the lock.
   return (
     <ThemeProvider value={isDark ? DarkTheme : DefaultTheme}>
       <Stack screenOptions={{ headerShown: false, contentStyle }} />

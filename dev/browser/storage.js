@@ -2,7 +2,8 @@ import { deleteDatabaseAsync } from 'expo-sqlite';
 import { openConnection } from '../../src/platform/sqlite';
 
 const KEY_ITEM = 'rollside.databaseKey';
-const getDatabaseItem = (name) => `rollside.database.${name}`;
+const DATABASE_ITEM_PREFIX = 'rollside.database.';
+const getDatabaseItem = (name) => DATABASE_ITEM_PREFIX + name;
 
 export const keyStore = {
   readKey: async () => localStorage.getItem(KEY_ITEM),
@@ -19,6 +20,12 @@ export const sqlite = {
   },
 
   hasDatabase: async (name) => localStorage.getItem(getDatabaseItem(name)) !== null,
+
+  async listDatabaseNames() {
+    return Object.keys(localStorage)
+      .filter((item) => item.startsWith(DATABASE_ITEM_PREFIX))
+      .map((item) => item.slice(DATABASE_ITEM_PREFIX.length));
+  },
 
   async deleteDatabase(name) {
     if (await sqlite.hasDatabase(name)) await deleteDatabaseAsync(name);

@@ -1,18 +1,27 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
+import { isCorruptionError, createUnreadableError } from '../db/connection';
 import { openRegister } from '../services/register';
 import { createStore } from '../store/createStore';
+import { showToast } from '../store/toastSlice';
 import { AppError } from '../utils/AppError';
 import { createQueryClient } from './services';
 
+/** Holds `{ restartApp, lastRestart }` from useRuntime. */
 export const RestartContext = createContext(null);
 
-/** Returns a function that reopens the register and remounts the app with empty caches. */
+/**
+ * Returns `restartApp({ nextRoute, toast })`, which reopens the register and remounts the app with
+ * empty caches. It ends on Today, or on `nextRoute` above Today.
+ */
 export function useRestartApp() {
-  return useContext(RestartContext);
+  return useContext(RestartContext).restartApp;
 }
 
-async function startRuntime(platform) {
+async function startRuntime(platform, toast) {
   const store = createStore();
+  if (toast) store.dispatch(showToast(toast));
   const runtime = { store, queryClient: createQueryClient({ platform, store }) };
   try {
     return { ...runtime, context: await openRegister(platform), startupError: null };
@@ -22,18 +31,53 @@ async function startRuntime(platform) {
   }
 }
 
-/** Returns `{ runtime, restartApp }`. `runtime` is null while the register is opening. */
+/**
+ * Returns `{ runtime, restartApp, lastRestart }`. `runtime` is null while the register is opening.
+ * `lastRestart` holds the options of the latest restart, and is null after a launch.
+ */
 export function useRuntime(platform) {
   const [runtime, setRuntime] = useState(null);
+  const [lastRestart, setLastRestart] = useState(null);
 
   useEffect(() => {
-    if (runtime === null) startRuntime(platform).then(setRuntime);
-  }, [platform, runtime]);
+    startRuntime(platform, lastRestart?.toast).then(setRuntime);
+  }, [platform, lastRestart]);
 
-  const restartApp = useCallback(async () => {
-    await runtime.context.database?.close();
-    setRuntime(null);
-  }, [runtime]);
+  const restartApp = useCallback(
+    async ({ nextRoute, toast } = {}) => {
+      await runtime.context.database?.close();
+      setRuntime(null);
+      setLastRestart({ nextRoute, toast });
+    },
+    [runtime],
+  );
 
-  return { runtime, restartApp };
+  return { runtime, restartApp, lastRestart };
+}
+
+/** Leaves the launch URL, which the router opens again when a restart remounts it. */
+export function useRestartRedirect() {
+  const { lastRestart } = useContext(RestartContext);
+  useEffect(() => {
+    if (!lastRestart) return;
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate('/');
+    if (lastRestart.nextRoute) router.navigate(lastRestart.nextRoute);
+  }, [lastRestart]);
+}
+
+/** Returns an AppError once any query has read a damaged page of the database, and null before. */
+export function useCorruptionError() {
+  const queryClient = useQueryClient();
+  const [error, setError] = useState(null);
+  useEffect(
+    () =>
+      queryClient.getQueryCache().subscribe(({ action }) => {
+        if (action?.type === 'error' && isCorruptionError(action.error)) {
+          setError(createUnreadableError(action.error));
+        }
+      }),
+    [queryClient],
+  );
+  return error;
 }

@@ -11,6 +11,6 @@ const OPTIONS = { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 export const keyStore = {
   /** Resolves to null when no key is stored, and rejects when the keychain is unavailable. */
   readKey: () => getItemAsync(KEY_NAME, OPTIONS),
-  writeKey: (keyHex) => setItemAsync(KEY_NAME, keyHex, OPTIONS),
+  writeKey: (value) => setItemAsync(KEY_NAME, value, OPTIONS),
   deleteKey: () => deleteItemAsync(KEY_NAME, OPTIONS),
 };

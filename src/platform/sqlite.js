@@ -1,12 +1,11 @@
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
 
 // The main file goes last, so that an interrupted deletion leaves no log beside a new database.
 const DATABASE_FILE_SUFFIXES = ['-wal', '-shm', '-journal', ''];
 
-function getDatabaseFile(fileName) {
-  return new File(`file://${defaultDatabaseDirectory}`, fileName);
-}
+const getDirectoryUri = () => `file://${defaultDatabaseDirectory}`;
+const getDatabaseFile = (fileName) => new File(getDirectoryUri(), fileName);
 
 /** Opens `name` with expo-sqlite, whether or not that build has SQLCipher. */
 export async function openConnection(name) {
@@ -32,6 +31,12 @@ export const sqlite = {
   },
 
   hasDatabase: async (name) => getDatabaseFile(name).exists,
+
+  async listDatabaseNames() {
+    const directory = new Directory(getDirectoryUri());
+    const fileNames = directory.exists ? directory.list().map((file) => file.name) : [];
+    return fileNames.filter((fileName) => fileName.endsWith('.db'));
+  },
 
   async deleteDatabase(name) {
     for (const suffix of DATABASE_FILE_SUFFIXES) {

@@ -1,23 +1,24 @@
 import { hkdf } from '@noble/hashes/hkdf.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
-import { AppError } from '../utils/AppError';
+
+// A key record is `{ name, keyHex }`: the file name of the current database and its key. The key
+// store holds it as one item, so a single write replaces the whole register.
 
 const KEY_BYTE_COUNT = 32;
 
-/**
- * Returns the database key as hexadecimal, creating it at first launch. A key store that throws
- * fails the launch, since a new key would make an existing database unreadable for good.
- */
-export async function loadDatabaseKey({ keyStore, crypto }, { hasDatabase }) {
-  const storedKeyHex = await keyStore.readKey();
-  if (storedKeyHex !== null) return storedKeyHex;
-  if (hasDatabase) {
-    throw new AppError('startup.errors.keyMissing', 'a database exists but the key store is empty');
-  }
-  const keyHex = bytesToHex(await crypto.createRandomBytes(KEY_BYTE_COUNT));
-  await keyStore.writeKey(keyHex);
-  return keyHex;
+export async function createKeyRecord(crypto, name) {
+  return { name, keyHex: bytesToHex(await crypto.createRandomBytes(KEY_BYTE_COUNT)) };
+}
+
+/** Resolves to null when no record is stored, and rejects when the key store is unavailable. */
+export async function readKeyRecord(keyStore) {
+  const json = await keyStore.readKey();
+  return json === null ? null : JSON.parse(json);
+}
+
+export function writeKeyRecord(keyStore, keyRecord) {
+  return keyStore.writeKey(JSON.stringify(keyRecord));
 }
 
 export function derivePhotoKey(keyHex) {

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import { createTestPlatform } from '../../tests/support/testPlatform';
 import { createClassFixture } from '../../tests/support/testRegister';
 import { DATABASE_NAME } from '../db/connection';
+import { writeKeyRecord } from '../security/databaseKey';
 import { listMembers } from './members';
 import { openRegister } from './register';
 
@@ -39,7 +40,7 @@ test('writes no readable name to the write-ahead log', async () => {
 test('rejects a wrong key and leaves the file unchanged', async () => {
   const platform = await createClosedRegister();
   const originalBytes = readDatabaseFile(platform);
-  await platform.keyStore.writeKey('0'.repeat(64));
+  await writeKeyRecord(platform.keyStore, { name: DATABASE_NAME, keyHex: '0'.repeat(64) });
 
   await expect(openRegister(platform)).rejects.toMatchObject({
     code: 'startup.errors.databaseUnreadable',

@@ -4,6 +4,7 @@ import { createTestPlatform } from '../support/testPlatform';
 
 test('acceptance check 1: a fresh install has no members and shows 0 / 10', async () => {
   await renderApp({ platform: createTestPlatform() });
+  await pressControl('Not now');
   expect(await screen.findByText('Create your first class')).toBeOnTheScreen();
 
   await pressControl('Members', 'tab');

@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { setItemAsync } from 'expo-secure-store';
 import { openDatabaseAsync } from 'expo-sqlite';
 import '../../index';
+import { pressControl } from '../support/renderApp';
 import { createTestPlatform } from '../support/testPlatform';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
@@ -34,9 +35,8 @@ test('the production entry stores a random key and reaches first launch', async 
   const [[Root]] = registerRootComponent.mock.calls;
 
   render(<Root />);
+  await pressControl('Not now');
 
-  expect(
-    await screen.findByText('Create your first class', {}, { timeout: 5000 }),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Create your first class')).toBeOnTheScreen();
   expect(setItemAsync.mock.lastCall[1]).toContain('ab'.repeat(32));
 });

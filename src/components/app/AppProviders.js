@@ -7,6 +7,7 @@ import { useFonts } from 'expo-font';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
+import { LockContext, useLockTimer } from '../../hooks/lock';
 import { ServiceContext } from '../../hooks/services';
 import { RestartContext, useRuntime } from '../../hooks/startup';
 import { AppShell } from './AppShell';
@@ -16,18 +17,22 @@ const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.
 /** Opens the register on `platform` and provides everything that the routes need. */
 export function AppProviders({ platform, children }) {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
-  const { runtime, restartApp } = useRuntime(platform);
+  const { runtime, ...restart } = useRuntime(platform);
+  // Outside the runtime, so that a restart neither locks nor unlocks the app.
+  const lock = useLockTimer(platform.clock);
   // A font that fails to load leaves the system font in its place.
   if (!runtime || !(areFontsLoaded || fontError)) return null;
 
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <RestartContext value={restartApp}>
+        <RestartContext value={restart}>
           <ServiceContext value={runtime.context}>
             <StoreProvider store={runtime.store}>
               <QueryClientProvider client={runtime.queryClient}>
-                <AppShell startupError={runtime.startupError}>{children}</AppShell>
+                <LockContext value={lock}>
+                  <AppShell startupError={runtime.startupError}>{children}</AppShell>
+                </LockContext>
               </QueryClientProvider>
             </StoreProvider>
           </ServiceContext>

@@ -7,8 +7,11 @@ import { selectHasOpenSheet } from '../../store/overlaySlice';
 import { Dialog } from '../ui/Dialog';
 import { Toast } from '../ui/Toast';
 
-/** Stacks screens, sheets, dialogs and the toast in one view tree, which the lock can cover. */
-export function OverlayHost({ children }) {
+/**
+ * Stacks screens, sheets, dialogs and the toast in one view tree, which the lock can cover. While
+ * `isSuspended`, dialogs and the toast are deferred, since they announce their text when mounted.
+ */
+export function OverlayHost({ isSuspended, children }) {
   const hasOpenSheet = useSelector(selectHasOpenSheet);
   const [dialogQueue, setDialogQueue] = useState([]);
   const [dialog] = dialogQueue;
@@ -32,8 +35,8 @@ export function OverlayHost({ children }) {
           </View>
         </BottomSheetModalProvider>
       </View>
-      {dialog && <Dialog {...dialog.props} onAnswer={answerDialog} />}
-      <Toast />
+      {dialog && !isSuspended && <Dialog {...dialog.props} onAnswer={answerDialog} />}
+      {!isSuspended && <Toast />}
     </DialogContext>
   );
 }

@@ -49,6 +49,8 @@ export function createNodeSqlite(directory) {
 
     hasDatabase: async (name) => fs.existsSync(sqlite.getPath(name)),
 
+    listDatabaseNames: async () => fs.readdirSync(directory).filter((name) => name.endsWith('.db')),
+
     async deleteDatabase(name) {
       for (const suffix of ['-wal', '-shm', '-journal', '']) {
         fs.rmSync(sqlite.getPath(name + suffix), { force: true });

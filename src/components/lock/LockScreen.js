@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { BackHandler } from 'react-native';
+import { useVerifyDeviceOwner } from '../../hooks/biometrics';
+import { useHardwareBack } from '../../hooks/navigation';
+import { useTranslation } from '../../hooks/translation';
+import { EraseScreen } from '../settings/EraseScreen';
+import { Button } from '../ui/Button';
+import { PasscodeCheck } from './PasscodeCheck';
+
+export function LockScreen({ settings, onUnlock }) {
+  const { t } = useTranslation();
+  const verifyDeviceOwner = useVerifyDeviceOwner();
+  const [isEraseOpen, setIsEraseOpen] = useState(false);
+  const closeErase = () => setIsEraseOpen(false);
+  // Back must not reach the screens under the lock.
+  useHardwareBack(isEraseOpen ? closeErase : () => BackHandler.exitApp());
+
+  async function openErase() {
+    const { data: isOwner } = await verifyDeviceOwner();
+    if (isOwner) setIsEraseOpen(true);
+  }
+
+  if (isEraseOpen) {
+    return (
+      <EraseScreen
+        title={t('lock.forgotten.title')}
+        message={t('lock.forgotten.message')}
+        nextRoute="/settings/restore"
+        onClose={closeErase}
+      />
+    );
+  }
+  return (
+    <PasscodeCheck settings={settings} onSuccess={onUnlock}>
+      <Button variant="link" label={t('lock.forgotten.action')} onPress={openErase} />
+    </PasscodeCheck>
+  );
+}

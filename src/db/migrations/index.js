@@ -1,0 +1,4 @@
+import { INITIAL_SCHEMA } from './001-initial-schema';
+
+/** The script at index n takes a database from schema version n to n + 1. Append only. */
+export const MIGRATIONS = [INITIAL_SCHEMA];

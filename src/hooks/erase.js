@@ -1,0 +1,15 @@
+import { eraseRegister } from '../services/register';
+import { useServiceMutation } from './services';
+import { useRestartApp } from './startup';
+
+/** Returns a function that erases the register and restarts the app at `nextRoute`. */
+export function useEraseRegister() {
+  const erase = useServiceMutation(eraseRegister, { shouldRefetch: false });
+  const restartApp = useRestartApp();
+  return async ({ nextRoute }) => {
+    const { isSuccess } = await erase();
+    const key = isSuccess ? 'settings.erase.done' : 'settings.erase.failed';
+    // A failed erase may have closed the database, so it needs the restart too.
+    await restartApp({ nextRoute, toast: { key, isError: !isSuccess } });
+  };
+}

@@ -1,0 +1,50 @@
+import { useEffect, useRef, useState } from 'react';
+import { AppError } from '../utils/AppError';
+import { useServiceMutation } from './services';
+
+const JOB_CANCELLED_ERROR = 'common.actions.cancel';
+const PAINT_INTERVAL_MS = 80;
+
+function yieldToEventLoop() {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/**
+ * Runs a long `service` as a mutation, with `onProgress` added to its input. The service awaits
+ * `onProgress(fraction)`, which lets the screen paint and throws, synchronously, once the job is
+ * cancelled. Unmounting cancels the job. A cancelled job fails without a toast.
+ */
+export function useJob(service, { isErrorHandled, ...options } = {}) {
+  const [fraction, setFraction] = useState(null);
+  const isCancelledRef = useRef(false);
+  const mutate = useServiceMutation(service, {
+    ...options,
+    isErrorHandled: (error) => error.code === JOB_CANCELLED_ERROR || isErrorHandled?.(error),
+  });
+
+  function cancelJob() {
+    isCancelledRef.current = true;
+  }
+
+  useEffect(() => cancelJob, []);
+
+  async function runJob(input) {
+    let paintedAtMs = Date.now();
+
+    function onProgress(nextFraction) {
+      if (isCancelledRef.current) throw new AppError(JOB_CANCELLED_ERROR, 'the job was cancelled');
+      if (Date.now() - paintedAtMs < PAINT_INTERVAL_MS) return undefined;
+      paintedAtMs = Date.now();
+      setFraction(nextFraction);
+      return yieldToEventLoop();
+    }
+
+    isCancelledRef.current = false;
+    setFraction(0);
+    const result = await mutate({ ...input, onProgress });
+    setFraction(null);
+    return result;
+  }
+
+  return { runJob, cancelJob, fraction, isRunning: fraction !== null };
+}
