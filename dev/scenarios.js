@@ -1,7 +1,19 @@
 import { FREE_MEMBER_LIMIT } from '../src/config/subscription';
-import { DATABASE_NAME } from '../src/db/connection';
-import { openRegister } from '../src/services/register';
+import { setPasscode } from '../src/services/passcode';
+import { eraseRegister, hasRegister, openRegister } from '../src/services/register';
 import { seedDemoClub } from './demo/seedDemoClub';
+
+const DEMO_PASSCODE = '1234';
+
+async function seedLockedClub(context, options) {
+  await seedDemoClub(context, options);
+  await setPasscode(context, { passcode: DEMO_PASSCODE });
+}
+
+async function seedUnreadableClub(context, options) {
+  await seedDemoClub(context, options);
+  await context.platform.keyStore.deleteKey();
+}
 
 // `seedRegister` receives the other properties as its options.
 const SCENARIOS = {
@@ -9,6 +21,8 @@ const SCENARIOS = {
   demo: { seedRegister: seedDemoClub, isSubscribed: true },
   free: { seedRegister: seedDemoClub, isSubscribed: false, memberCount: FREE_MEMBER_LIMIT },
   lapsed: { seedRegister: seedDemoClub, isSubscribed: false },
+  locked: { seedRegister: seedLockedClub, isSubscribed: true },
+  recovery: { seedRegister: seedUnreadableClub, isSubscribed: true },
 };
 
 /**
@@ -16,7 +30,7 @@ const SCENARIOS = {
  * keeps both, or loads the demo when there is no register.
  */
 export async function loadScenario(platform, scenarioName) {
-  if (scenarioName === null && (await platform.sqlite.hasDatabase(DATABASE_NAME))) return;
+  if (scenarioName === null && (await hasRegister(platform))) return;
   const scenario = SCENARIOS[scenarioName ?? 'demo'];
   if (scenario === undefined) {
     throw new RangeError(
@@ -26,7 +40,7 @@ export async function loadScenario(platform, scenarioName) {
 
   const { seedRegister, ...options } = scenario;
   platform.billing.setEntitlement(options.isSubscribed);
-  await platform.sqlite.deleteDatabase(DATABASE_NAME);
+  await eraseRegister({ platform });
   const context = await openRegister(platform);
   await seedRegister?.(context, options);
   await context.database.close();
