@@ -55,12 +55,13 @@ export function useStoreActions() {
   const purchaseMutation = useServiceMutation(purchaseSubscription, options);
   const restoreMutation = useServiceMutation(restorePurchases, options);
   const [outcome, setOutcome] = useState(null);
+  const clearOutcome = useCallback(() => setOutcome(null), []);
 
   // Another screen may have changed the subscription since this outcome.
-  useFocusEffect(useCallback(() => setOutcome(null), []));
+  useFocusEffect(clearOutcome);
 
   const [runAction, isBusy] = useExclusiveAction(async (runMutation) => {
-    setOutcome(null);
+    clearOutcome();
     const result = await runMutation();
     if (result.isSuccess) setOutcome(result.data);
     else if (isStoreUnreachable(result.error)) setOutcome('unreachable');
@@ -69,6 +70,7 @@ export function useStoreActions() {
   return {
     outcome,
     isBusy,
+    clearOutcome,
     startPurchase: () => runAction(purchaseMutation),
     startRestore: () => runAction(restoreMutation),
   };

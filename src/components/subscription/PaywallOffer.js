@@ -36,9 +36,10 @@ function Introduction({ quota, memberName, hasIcon }) {
 /** Arranges the introduction, the benefits and the offer so that the price needs no scrolling. */
 export function PaywallOffer({ quota, memberName, actions }) {
   const { height, fontScale } = useWindowDimensions();
-  const { isCompact } = useLayout();
+  const { hasRail, isCompact } = useLayout();
   const isTall = height >= FULL_LAYOUT_MIN_HEIGHT * fontScale;
   const areBenefitsFirst = isTall || isCompact;
+  const isOfferAtBottom = isTall && !hasRail;
   const sectionStyle = [styles.section, isCompact && styles.half];
 
   return (
@@ -47,7 +48,7 @@ export function PaywallOffer({ quota, memberName, actions }) {
         <Introduction quota={quota} memberName={memberName} hasIcon={isTall} />
         {areBenefitsFirst && <PlanBenefits />}
       </View>
-      <View style={isCompact ? styles.gutter : styles.spacer} />
+      <View style={[styles.spacer, isOfferAtBottom && styles.flexibleSpacer]} />
       <View style={sectionStyle}>
         <PlanOffer actions={actions} />
         {!areBenefitsFirst && <PlanBenefits />}
@@ -67,8 +68,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   section: { gap: 16 },
   half: { flex: 1 },
-  gutter: { width: 24 },
-  spacer: { flexGrow: 1, minHeight: 16, maxHeight: 96 },
+  spacer: { width: 24, height: 16 },
+  flexibleSpacer: { flexGrow: 1 },
   introduction: { gap: 8 },
   icon: { alignItems: 'center', marginBottom: 4 },
 });

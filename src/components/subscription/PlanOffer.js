@@ -44,15 +44,19 @@ export function PlanOffer({ actions }) {
   const isOfferUnavailable = isError && !offer;
   const outcome = actions.outcome ?? (isOfferUnavailable ? 'unreachable' : null);
 
+  function reloadOffer() {
+    actions.clearOutcome();
+    refetch();
+  }
+
   return (
     <View style={styles.offer}>
       <PlanCard offer={offer} isLoading={!offer && !isError} />
       {outcome && <OutcomeNotice outcome={outcome} />}
       {isOfferUnavailable ? (
-        <Button key="retry" icon="refresh" label={t('common.actions.retry')} onPress={refetch} />
+        <Button icon="refresh" label={t('common.actions.retry')} onPress={reloadOffer} />
       ) : (
         <Button
-          key="subscribe"
           label={t('subscription.actions.subscribe')}
           isDisabled={!offer}
           onPress={actions.startPurchase}
