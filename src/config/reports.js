@@ -4,7 +4,11 @@ import { ATTENDANCE_STATUSES, MARKED_STATUSES } from './attendance';
 export const FILTER_NAMES = ['activityId', 'slotId', 'memberId', 'categoryId', 'groupId'];
 export const EMPTY_FILTERS = Object.fromEntries(FILTER_NAMES.map((name) => [name, null]));
 
+export const CALENDAR_PERIOD_TYPES = ['week', 'month', 'season'];
 export const CURRENT_SEASON = { type: 'season', offset: 0 };
+
+/** The number of consecutive absences from which Stats lists a member. */
+export const MIN_ABSENCE_STREAK = 3;
 
 export const ROW_TYPES = ['record', 'member', 'session'];
 

@@ -29,3 +29,17 @@ export function selectAbsenceStreaks(database, scope) {
     [...records.parameters, ...records.parameters],
   );
 }
+
+/** Selects the unarchived members with an absence after their last attendance in `scope`. */
+export function selectLastAbsentMembers(database, scope) {
+  const records = buildCountedRecords(scope, { isGroupedByMember: true });
+  return database.all(
+    `SELECT id, firstName, lastName, photoPath FROM members
+     WHERE archived = 0 AND id IN (
+       SELECT memberId ${records.sql} GROUP BY memberId
+       HAVING max(${STARTS_AT}) FILTER (WHERE ${IS_ABSENT}) > ${LAST_ATTENDED_AT}
+     )
+     ORDER BY sortName, id`,
+    records.parameters,
+  );
+}

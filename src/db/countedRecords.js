@@ -21,17 +21,22 @@ const MEMBER_CONDITIONS = {
 
 const CONDITIONS = { ...SESSION_CONDITIONS, ...MEMBER_CONDITIONS };
 
+// The index by member finds a few members' records, and groups the whole history without a sort.
+function shouldReadByMember(scope, isGroupedByMember) {
+  const hasEverySession = Object.keys(SESSION_CONDITIONS).every((key) => !scope[key]);
+  return Boolean(scope.memberId || scope.memberIds) || (isGroupedByMember && hasEverySession);
+}
+
 /**
  * Returns `{ sql, parameters }` for the FROM and WHERE clauses of the records that count in
- * `scope`: those of finished, uncancelled sessions.
+ * `scope`: those of finished, uncancelled sessions. `isGroupedByMember` affects only speed.
  */
-export function buildCountedRecords(scope) {
+export function buildCountedRecords(scope, { isGroupedByMember = false } = {}) {
   const keys = Object.keys(CONDITIONS).filter((key) => scope[key]);
-  // CROSS JOIN fixes the join order: a few members are read by their index, the rest by session.
-  const tables =
-    scope.memberId || scope.memberIds
-      ? 'attendance CROSS JOIN sessions'
-      : 'sessions CROSS JOIN attendance';
+  // CROSS JOIN fixes the join order.
+  const tables = shouldReadByMember(scope, isGroupedByMember)
+    ? 'attendance CROSS JOIN sessions'
+    : 'sessions CROSS JOIN attendance';
   return {
     sql: `FROM ${tables} ON attendance.sessionId = sessions.id
       WHERE ${[`sessions.status = 'done'`, ...keys.map((key) => CONDITIONS[key])].join(' AND ')}`,

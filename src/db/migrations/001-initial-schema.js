@@ -152,7 +152,7 @@ CREATE TABLE attendance (
   markedAt TEXT NOT NULL,
   PRIMARY KEY (sessionId, memberId)
 ) STRICT, WITHOUT ROWID;
-CREATE INDEX attendanceByMember ON attendance (memberId);
+CREATE INDEX attendanceByMember ON attendance (memberId, status);
 
 CREATE TABLE reportPresets (
   id TEXT PRIMARY KEY,

@@ -1,0 +1,15 @@
+import { ATTENDANCE_STATUSES } from '../config/attendance';
+
+/** Adds up the `countsByStatus` of `items`. A group's rate comes from this, never from rates. */
+export function sumStatusCounts(items) {
+  return Object.fromEntries(
+    ATTENDANCE_STATUSES.map((status) => [
+      status,
+      items.reduce((sum, item) => sum + item.countsByStatus[status], 0),
+    ]),
+  );
+}
+
+export function countRecords(countsByStatus) {
+  return ATTENDANCE_STATUSES.reduce((sum, status) => sum + countsByStatus[status], 0);
+}
