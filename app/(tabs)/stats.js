@@ -1,10 +1,5 @@
-import { Header } from '../../src/components/ui/Header';
-import { Screen } from '../../src/components/ui/Screen';
-import { useTranslation } from '../../src/hooks/translation';
+import { StatsScreen } from '../../src/components/stats/StatsScreen';
 
 export default function StatsRoute() {
-  const { t } = useTranslation();
-  return (
-    <Screen header={<Header icon="stats-chart" accent="sky" title={t('common.tabs.stats')} />} />
-  );
+  return <StatsScreen />;
 }

@@ -1,6 +1,16 @@
-import { getAbsenceStreak } from '../services/absenceStreaks';
-import { getMemberAttendanceCounts } from '../services/statistics';
+import { keepPreviousData } from '@tanstack/react-query';
+import { getAbsenceStreak, listAbsenceStreaks } from '../services/absenceStreaks';
+import { getRegisterGrid } from '../services/registerGrid';
+import {
+  getAttendanceBreakdown,
+  getAttendanceReport,
+  getMemberAttendanceCounts,
+  hasAttendance,
+  listUncountedSessions,
+} from '../services/statistics';
 import { useServiceQuery } from './services';
+
+const KEEP_PREVIOUS = { placeholderData: keepPreviousData };
 
 export function useMemberAttendanceCounts(memberId) {
   return useServiceQuery('memberAttendanceCounts', getMemberAttendanceCounts, { memberId });
@@ -8,4 +18,28 @@ export function useMemberAttendanceCounts(memberId) {
 
 export function useAbsenceStreak({ memberId, beforeDate }) {
   return useServiceQuery('absenceStreak', getAbsenceStreak, { memberId, beforeDate });
+}
+
+export function useHasAttendance() {
+  return useServiceQuery('hasAttendance', hasAttendance);
+}
+
+export function useAttendanceReport(scope) {
+  return useServiceQuery('attendanceReport', getAttendanceReport, scope, KEEP_PREVIOUS);
+}
+
+export function useAttendanceBreakdown(scope) {
+  return useServiceQuery('attendanceBreakdown', getAttendanceBreakdown, scope, KEEP_PREVIOUS);
+}
+
+export function useAbsenceStreaks(scope) {
+  return useServiceQuery('absenceStreaks', listAbsenceStreaks, scope, KEEP_PREVIOUS);
+}
+
+export function useUncountedSessions(scope) {
+  return useServiceQuery('uncountedSessions', listUncountedSessions, scope, KEEP_PREVIOUS);
+}
+
+export function useRegisterGrid(scope) {
+  return useServiceQuery('registerGrid', getRegisterGrid, scope);
 }

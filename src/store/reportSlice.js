@@ -18,6 +18,10 @@ export const reportSlice = createSlice({
   },
   reducers: {
     changeFilters(draft, { payload: changes }) {
+      // The selected class may not belong to a newly selected activity.
+      if (changes.activityId && changes.activityId !== draft.filters.activityId) {
+        draft.filters.slotId = null;
+      }
       Object.assign(draft.filters, changes);
     },
     changeRowType(draft, { payload: rowType }) {
@@ -39,3 +43,5 @@ export const reportSlice = createSlice({
     resetReport: () => reportSlice.getInitialState(),
   },
 });
+
+export const selectReportDraft = reportSlice.selectSlice;

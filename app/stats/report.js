@@ -1,0 +1,5 @@
+import { ReportScreen } from '../../src/components/reports/ReportScreen';
+
+export default function ReportRoute() {
+  return <ReportScreen />;
+}

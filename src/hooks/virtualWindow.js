@@ -1,0 +1,20 @@
+import { useState } from 'react';
+
+const OVERSCAN_COUNT = 4;
+
+/**
+ * Virtualises one axis of `items` that all measure `itemSize`. Returns the `visibleItems`, the
+ * `offset` of the first, the `totalSize`, and `updateScrollOffset` to call as the axis scrolls.
+ */
+export function useVirtualWindow({ items, itemSize, viewportSize, initialIndex = 0 }) {
+  const [scrollIndex, setScrollIndex] = useState(initialIndex);
+  const viewportCount = Math.ceil(viewportSize / itemSize);
+  const endIndex = Math.min(items.length, scrollIndex + viewportCount + OVERSCAN_COUNT);
+  const startIndex = Math.max(0, endIndex - viewportCount - 2 * OVERSCAN_COUNT);
+  return {
+    visibleItems: items.slice(startIndex, endIndex),
+    offset: startIndex * itemSize,
+    totalSize: items.length * itemSize,
+    updateScrollOffset: (offset) => setScrollIndex(Math.max(0, Math.floor(offset / itemSize))),
+  };
+}
