@@ -145,8 +145,10 @@ CREATE INDEX sessionsByActivity ON sessions (activityId, date);
 CREATE TABLE attendance (
   sessionId TEXT NOT NULL REFERENCES sessions ON DELETE CASCADE,
   memberId TEXT NOT NULL REFERENCES members ON DELETE CASCADE,
+  -- With IN, SQLite would build a temporary table for each row written.
   status TEXT NOT NULL CHECK (
-    status IN ('unmarked', 'present', 'late', 'absent_justified', 'absent_unjustified', 'exempt')
+    status = 'present' OR status = 'late' OR status = 'absent_justified'
+    OR status = 'absent_unjustified' OR status = 'exempt' OR status = 'unmarked'
   ),
   reason TEXT,
   markedAt TEXT NOT NULL,
