@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SELECTABLE_COLOURS } from '../../config/colours';
 import { useTheme } from '../../hooks/theme';
 import { useTranslation } from '../../hooks/translation';
-import { RADII } from '../../theme/metrics';
+import { HEIGHTS, RADII } from '../../theme/metrics';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { Field } from './Field';
@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
   group: { flexGrow: 1, flexDirection: 'row', gap: 6 },
   swatch: {
     flexGrow: 1,
+    width: HEIGHTS.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.field,
