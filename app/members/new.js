@@ -1,23 +1,18 @@
-import { FieldRow } from '../../src/components/form/Field';
 import { FormScreen } from '../../src/components/form/FormScreen';
-import { TextField } from '../../src/components/form/TextField';
-import { Card } from '../../src/components/ui/Card';
-import { useSuccessToast } from '../../src/hooks/feedback';
-import { useSchemaForm } from '../../src/hooks/forms';
-import { useCreateMember } from '../../src/hooks/members';
+import { MemberFields } from '../../src/components/members/form/MemberFields';
+import { toMemberFormValues, useCreateMember, useMemberForm } from '../../src/hooks/memberForm';
 import { useTranslation } from '../../src/hooks/translation';
-import { memberSchema } from '../../src/services/schemas/member';
 
 export default function NewMemberRoute() {
   const { t } = useTranslation();
-  const form = useSchemaForm(memberSchema, { firstName: '', lastName: '' });
+  const form = useMemberForm({});
   const createMember = useCreateMember();
-  const showSuccess = useSuccessToast();
 
+  // Members entered one after another usually share their category and groups.
   function startNextMember() {
-    showSuccess('members.form.added', { name: form.getValues('firstName') });
+    const { categoryId, groupIds } = form.getValues();
     form.setFocus('firstName');
-    form.reset();
+    form.reset(toMemberFormValues({ categoryId, groupIds }));
   }
 
   return (
@@ -27,23 +22,7 @@ export default function NewMemberRoute() {
       onSave={createMember}
       secondaryAction={{ label: t('members.form.saveAndAdd'), onSaved: startNextMember }}
     >
-      <Card>
-        <FieldRow>
-          <TextField
-            name="firstName"
-            nextName="lastName"
-            label={t('members.fields.firstName')}
-            isRequired
-            autoCapitalize="words"
-          />
-          <TextField
-            name="lastName"
-            label={t('members.fields.lastName')}
-            isRequired
-            autoCapitalize="words"
-          />
-        </FieldRow>
-      </Card>
+      <MemberFields />
     </FormScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { readPhotoUri } from '../services/photos';
-import { useServiceContext } from './services';
+import { pickPhoto, readPhotoUri, takeRecoveredPhoto } from '../services/photos';
+import { useServiceContext, useServiceMutation, useServiceQuery } from './services';
 
 const PHOTO_CACHE_MS = 30_000;
 
@@ -13,4 +13,17 @@ export function usePhotoUri(photoPath) {
     staleTime: 'static',
     gcTime: PHOTO_CACHE_MS,
   }).data;
+}
+
+export function usePickPhoto() {
+  return useServiceMutation(pickPhoto, {
+    shouldRefetch: false,
+    fallbackErrorKey: 'members.errors.photoFailed',
+  });
+}
+
+/** Returns, as base64, a photo taken just before Android closed the app. Only one screen gets it. */
+export function useRecoveredPhoto() {
+  return useServiceQuery('recoveredPhoto', takeRecoveredPhoto, undefined, { staleTime: 'static' })
+    .data;
 }

@@ -1,3 +1,5 @@
+import { joinDetails } from '../utils/text';
+
 /** Lists the filled profile fields of `member` as `{ name, label, text }`, in display order. */
 export function listProfileFields({ t, formatDate }, member) {
   const textByField = {
@@ -14,4 +16,10 @@ export function listProfileFields({ t, formatDate }, member) {
   return Object.entries(textByField)
     .filter(([, text]) => text)
     .map(([name, text]) => ({ name, label: t(`members.fields.${name}`), text }));
+}
+
+/** Returns the activity and reason of an attendance record, and why it is not counted, if so. */
+export function describeAttendanceRecord({ t }, { activityName, reason, sessionStatus }) {
+  const caveat = sessionStatus !== 'done' && t(`members.history.sessionStatus.${sessionStatus}`);
+  return joinDetails(activityName, reason, caveat);
 }

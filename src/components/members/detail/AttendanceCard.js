@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { useMemberAttendanceCounts } from '../../../hooks/statistics';
+import { useTranslation } from '../../../hooks/translation';
+import { calculateAttendanceRate } from '../../../utils/attendanceRate';
+import { StatusTiles } from '../../stats/StatusTiles';
+import { Card } from '../../ui/Card';
+import { QueryState } from '../../ui/QueryState';
+import { Text } from '../../ui/Text';
+
+export function AttendanceCard({ memberId }) {
+  const { t, formatPercentage } = useTranslation();
+
+  function renderCounts(countsByStatus) {
+    const { attendedCount, expectedCount, percentage } = calculateAttendanceRate(countsByStatus);
+    return (
+      <Card>
+        <View>
+          <Text variant="caption" weight="semibold" colour="secondary">
+            {t('members.rate.title')}
+          </Text>
+          <View style={styles.figureRow}>
+            <Text variant="figure">{formatPercentage(percentage)}</Text>
+            <Text variant="caption" colour="secondary">
+              {expectedCount === 0
+                ? t('members.rate.none')
+                : t('members.rate.summary', { attendedCount, count: expectedCount })}
+            </Text>
+          </View>
+        </View>
+        <StatusTiles countsByStatus={countsByStatus} />
+      </Card>
+    );
+  }
+
+  return <QueryState query={useMemberAttendanceCounts(memberId)}>{renderCounts}</QueryState>;
+}
+
+const styles = StyleSheet.create({
+  figureRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+});

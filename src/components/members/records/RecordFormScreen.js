@@ -1,0 +1,68 @@
+import { useEffect, useState } from 'react';
+import { useConfirmation, useSuccessToast } from '../../../hooks/feedback';
+import { useCloseScreen } from '../../../hooks/navigation';
+import { useTranslation } from '../../../hooks/translation';
+import { formatFullName } from '../../../utils/text';
+import { FormScreen } from '../../form/FormScreen';
+import { ListRow } from '../../ui/ListRow';
+import { RowGroup } from '../../ui/RowGroup';
+
+/**
+ * The form of an exemption, emergency contact or observation of `member`. With a stored `record` it
+ * edits it and offers to delete it. `textKey` is the translation key that holds its texts.
+ */
+export function RecordFormScreen({ textKey, member, record, form, onSave, onDelete, children }) {
+  const { t } = useTranslation();
+  const confirm = useConfirmation();
+  const showSuccess = useSuccessToast();
+  const closeScreen = useCloseScreen();
+  const [isDeleted, setIsDeleted] = useState(false);
+
+  // Closing waits for the render that follows form.reset, which turns the discard guard off.
+  useEffect(() => {
+    if (isDeleted) closeScreen();
+  }, [isDeleted, closeScreen]);
+
+  function finishSaving() {
+    showSuccess(`${textKey}.saved`);
+    closeScreen();
+  }
+
+  async function confirmAndDelete() {
+    const isConfirmed = await confirm({
+      title: t(`${textKey}.deleteTitle`),
+      message: t(`${textKey}.deleteMessage`),
+      confirmLabel: t('common.actions.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    const { isSuccess } = await onDelete({ id: record.id });
+    if (!isSuccess) return;
+    showSuccess(`${textKey}.deleted`);
+    form.reset();
+    setIsDeleted(true);
+  }
+
+  return (
+    <FormScreen
+      title={t(record || isDeleted ? `${textKey}.edit` : `${textKey}.new`)}
+      subtitle={formatFullName(member)}
+      form={form}
+      onSave={(values) => onSave({ ...values, id: record?.id, memberId: member.id })}
+      onSaved={finishSaving}
+    >
+      {children}
+      {record && (
+        <RowGroup>
+          <ListRow
+            icon="trash"
+            accent="red"
+            title={t(`${textKey}.delete`)}
+            hasChevron={false}
+            onPress={confirmAndDelete}
+          />
+        </RowGroup>
+      )}
+    </FormScreen>
+  );
+}
