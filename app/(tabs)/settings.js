@@ -1,6 +1,12 @@
 import { PreferencesSection } from '../../src/components/settings/PreferencesSection';
+import { SecuritySection } from '../../src/components/settings/SecuritySection';
+import {
+  AboutSection,
+  DataSection,
+  RegisterSection,
+} from '../../src/components/settings/SettingsSections';
+import { SubscriptionCard } from '../../src/components/subscription/SubscriptionCard';
 import { Header } from '../../src/components/ui/Header';
-import { QueryState } from '../../src/components/ui/QueryState';
 import { Screen } from '../../src/components/ui/Screen';
 import { useSettings } from '../../src/hooks/settings';
 import { useTranslation } from '../../src/hooks/translation';
@@ -8,15 +14,18 @@ import { MAX_WIDTHS } from '../../src/theme/metrics';
 
 export default function SettingsRoute() {
   const { t } = useTranslation();
-  const settingsQuery = useSettings();
+  const { data: settings } = useSettings();
   return (
     <Screen
       maxWidth={MAX_WIDTHS.form}
       header={<Header icon="settings" accent="slate" title={t('common.tabs.settings')} />}
     >
-      <QueryState query={settingsQuery}>
-        {(settings) => <PreferencesSection settings={settings} />}
-      </QueryState>
+      <SubscriptionCard />
+      <RegisterSection />
+      <SecuritySection settings={settings} />
+      <DataSection />
+      <PreferencesSection settings={settings} />
+      <AboutSection />
     </Screen>
   );
 }

@@ -34,7 +34,7 @@ export function createUnreadableError(cause) {
   return new AppError(DATABASE_UNREADABLE_ERROR, 'the database is unreadable', { cause });
 }
 
-/** Makes `close` idempotent: a restore or an erase closes the database before the restart does. */
+/** Makes `close` idempotent: an erase closes the database before the restart does. */
 function allowRepeatedClose(database) {
   let closePromise;
   return { ...database, close: () => (closePromise ??= database.close()) };

@@ -1,4 +1,5 @@
-import { DATABASE_NAME, openDatabase } from '../db/connection';
+import { DATABASE_NAME, DATABASE_UNREADABLE_ERROR, openDatabase } from '../db/connection';
+import { DATABASE_TOO_NEW_ERROR } from '../db/migrate';
 import {
   createKeyRecord,
   derivePhotoKey,
@@ -6,9 +7,9 @@ import {
   writeKeyRecord,
 } from '../security/databaseKey';
 import { AppError } from '../utils/AppError';
-import { deleteOrphanPhotos } from './photos';
+import { deleteOrphanPhotos, recoverPendingPhoto } from './photos';
 
-export const KEY_MISSING_ERROR = 'startup.errors.keyMissing';
+const KEY_MISSING_ERROR = 'startup.errors.keyMissing';
 
 export async function hasRegister({ sqlite }) {
   return (await sqlite.listDatabaseNames()).length > 0;
@@ -30,10 +31,13 @@ async function loadKeyRecord({ keyStore, sqlite, crypto }) {
   return keyRecord;
 }
 
-async function deleteDatabases(sqlite, { exceptName } = {}) {
-  for (const name of await sqlite.listDatabaseNames()) {
-    if (name !== exceptName) await sqlite.deleteDatabase(name);
-  }
+/** Deletes the database that a restore replaced, or that an interrupted restore left behind. */
+async function deleteUnusedDatabases({ sqlite, keyStore }, keyRecord) {
+  const unusedNames = (await sqlite.listDatabaseNames()).filter((name) => name !== keyRecord.name);
+  if (unusedNames.length === 0) return;
+  for (const name of unusedNames) await sqlite.deleteDatabase(name);
+  // On a full disk, Android's key store keeps a write in memory only and reports no error.
+  await writeKeyRecord(keyStore, keyRecord);
 }
 
 /**
@@ -46,10 +50,18 @@ export async function openRegister(platform) {
   const context = { platform, database, photoKey: derivePhotoKey(keyRecord.keyHex) };
 
   // A failed cleanup runs again at the next launch and must not keep the register closed.
-  await deleteDatabases(platform.sqlite, { exceptName: keyRecord.name }).catch(platform.logError);
+  await deleteUnusedDatabases(platform, keyRecord).catch(platform.logError);
+  await recoverPendingPhoto(context).catch(platform.logError);
   await platform.files.deleteTemporaryFiles().catch(platform.logError);
   await deleteOrphanPhotos(context).catch(platform.logError);
   return context;
+}
+
+/** Lists what the leader can do about the `error` that kept the register closed, best first. */
+export function listRecoveryActions({ code }) {
+  if (code === DATABASE_TOO_NEW_ERROR) return ['retry'];
+  const isPermanent = code === KEY_MISSING_ERROR || code === DATABASE_UNREADABLE_ERROR;
+  return isPermanent ? ['restore', 'retry', 'erase'] : ['retry', 'restore'];
 }
 
 /** Deletes the key, the databases, the photos and the cached files. Closes `database`, if any. */
@@ -59,6 +71,6 @@ export async function eraseRegister({ platform, database }) {
   await keyStore.deleteKey();
   await database?.close();
   await files.deleteTemporaryFiles();
-  await deleteDatabases(sqlite);
+  for (const name of await sqlite.listDatabaseNames()) await sqlite.deleteDatabase(name);
   for (const fileName of await photoStore.listFileNames()) await photoStore.deleteFile(fileName);
 }

@@ -11,6 +11,7 @@ import { LockContext, useLockTimer } from '../../hooks/lock';
 import { ServiceContext } from '../../hooks/services';
 import { RestartContext, useRuntime } from '../../hooks/startup';
 import { AppShell } from './AppShell';
+import { OpeningScreen } from './OpeningScreen';
 
 const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
 
@@ -21,7 +22,7 @@ export function AppProviders({ platform, children }) {
   // Outside the runtime, so that a restart neither locks nor unlocks the app.
   const lock = useLockTimer(platform.clock);
   // A font that fails to load leaves the system font in its place.
-  if (!runtime || !(areFontsLoaded || fontError)) return null;
+  if (!runtime || !(areFontsLoaded || fontError)) return <OpeningScreen />;
 
   return (
     <GestureHandlerRootView>

@@ -4,7 +4,7 @@ import { useTranslation } from '../../hooks/translation';
 import { Field } from '../form/Field';
 import { Button } from '../ui/Button';
 import { Input } from '../ui/Input';
-import { IntroCard } from './IntroCard';
+import { InfoCard } from './InfoCard';
 import { SettingsPage } from './SettingsPage';
 
 /**
@@ -36,7 +36,7 @@ export function EraseScreen({ title, message, nextRoute, onAuthorize, onClose, c
         />
       }
     >
-      <IntroCard icon="warning" accent="red" title={title} message={message} />
+      <InfoCard icon="warning" accent="red" title={title} message={message} />
       {children}
       <Field label={label} hint={t('settings.erase.hint')}>
         <Input

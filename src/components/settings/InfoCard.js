@@ -3,10 +3,10 @@ import { Card } from '../ui/Card';
 import { IconSquare } from '../ui/IconSquare';
 import { Text } from '../ui/Text';
 
-/** The tinted card that opens a screen and says what it is for. */
-export function IntroCard({ icon, accent, title, message, ...cardProps }) {
+/** An icon square, a title and a paragraph. Tinted, it opens a screen and says what that is for. */
+export function InfoCard({ icon, accent, title, message, isTinted = true, ...cardProps }) {
   return (
-    <Card accent={accent} isTinted {...cardProps}>
+    <Card accent={isTinted ? accent : undefined} isTinted={isTinted} {...cardProps}>
       <View style={styles.titleRow}>
         <IconSquare icon={icon} accent={accent} size={40} />
         <Text variant="heading" role="heading" style={styles.title}>

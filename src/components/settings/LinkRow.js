@@ -1,0 +1,7 @@
+import { router } from 'expo-router';
+import { ListRow } from '../ui/ListRow';
+
+/** A ListRow that opens `route`. */
+export function LinkRow({ route, ...rowProps }) {
+  return <ListRow onPress={() => router.navigate(route)} {...rowProps} />;
+}
