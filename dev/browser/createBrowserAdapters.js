@@ -13,7 +13,7 @@ export function createBrowserAdapters() {
   TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 
   return {
-    biometrics: { isAvailable: async () => false },
+    biometrics: { isAvailable: async () => false, hasDeviceLock: async () => false },
     datePicker,
     files,
     haptics: { signalSelection: doNothing, signalSuccess: doNothing },

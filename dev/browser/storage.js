@@ -11,15 +11,13 @@ export const keyStore = {
   deleteKey: async () => localStorage.removeItem(KEY_ITEM),
 };
 
-/** expo-sqlite's browser build: unencrypted, and unable to say whether a database exists. */
+/** expo-sqlite's browser build: unencrypted, and unable to list its databases. */
 export const sqlite = {
   async openDatabase(name) {
     const connection = await openConnection(name);
     localStorage.setItem(getDatabaseItem(name), 'exists');
     return connection;
   },
-
-  hasDatabase: async (name) => localStorage.getItem(getDatabaseItem(name)) !== null,
 
   async listDatabaseNames() {
     return Object.keys(localStorage)
@@ -28,7 +26,7 @@ export const sqlite = {
   },
 
   async deleteDatabase(name) {
-    if (await sqlite.hasDatabase(name)) await deleteDatabaseAsync(name);
+    await deleteDatabaseAsync(name);
     localStorage.removeItem(getDatabaseItem(name));
   },
 };

@@ -30,8 +30,6 @@ export const sqlite = {
     return connection;
   },
 
-  hasDatabase: async (name) => getDatabaseFile(name).exists,
-
   async listDatabaseNames() {
     const directory = new Directory(getDirectoryUri());
     const fileNames = directory.exists ? directory.list().map((file) => file.name) : [];

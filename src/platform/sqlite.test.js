@@ -8,6 +8,11 @@ jest.mock('expo-sqlite', () => ({
   openDatabaseAsync: jest.fn(),
 }));
 jest.mock('expo-file-system', () => ({
+  Directory: function createDirectory(directory) {
+    const list = () =>
+      [...mockExistingUris].map((uri) => ({ name: uri.slice(directory.length + 1) }));
+    return { exists: mockExistingUris.size > 0, list };
+  },
   File: function createFile(directory, name) {
     const uri = `${directory}/${name}`;
     return { exists: mockExistingUris.has(uri), delete: () => mockExistingUris.delete(uri) };
@@ -23,6 +28,8 @@ function mockNativeDatabase(cipherVersionRows) {
   openDatabaseAsync.mockResolvedValue(database);
   return database;
 }
+
+beforeEach(() => mockExistingUris.clear());
 
 test('refuses and closes a build without SQLCipher', async () => {
   const database = mockNativeDatabase([]);
@@ -48,4 +55,11 @@ test('deletes a database with its log files and no other file', async () => {
   await sqlite.deleteDatabase('test.db');
 
   expect([...mockExistingUris]).toEqual(['file:///data/SQLite/other.db']);
+});
+
+test('lists databases without their log files', async () => {
+  for (const name of ['test.db', 'test.db-wal'])
+    mockExistingUris.add(`file:///data/SQLite/${name}`);
+
+  expect(await sqlite.listDatabaseNames()).toEqual(['test.db']);
 });

@@ -1,10 +1,12 @@
 import fs from 'node:fs';
+import { createSampleContext, listCachedFiles, listStoredFiles } from '../../tests/support/backups';
+import { writeTemporaryFile } from '../../tests/support/node/files';
 import { createTestPlatform } from '../../tests/support/testPlatform';
 import { createClassFixture } from '../../tests/support/testRegister';
 import { DATABASE_NAME } from '../db/connection';
 import { writeKeyRecord } from '../security/databaseKey';
 import { listMembers } from './members';
-import { openRegister } from './register';
+import { eraseRegister, openRegister } from './register';
 
 function readDatabaseFile(platform, suffix = '') {
   return fs.readFileSync(platform.sqlite.getPath(DATABASE_NAME + suffix));
@@ -93,4 +95,35 @@ test.each([
   const { database } = await openRegister(createTestPlatform());
 
   expect(await database.get(`PRAGMA ${name}`)).toEqual({ [name]: expectedValue });
+});
+
+test('keeps a database when the stored key names another file', async () => {
+  const platform = await createClosedRegister();
+  await writeKeyRecord(platform.keyStore, { name: 'other.db', keyHex: '0'.repeat(64) });
+
+  await expect(openRegister(platform)).rejects.toMatchObject({ code: 'startup.errors.keyMissing' });
+  expect(await platform.sqlite.listDatabaseNames()).toEqual([DATABASE_NAME]);
+});
+
+test('erases the key, the database, the photos and the cached files', async () => {
+  const context = await createSampleContext();
+  const { platform } = context;
+  await writeTemporaryFile(platform.files, 'members.csv', 'Aubert');
+
+  await eraseRegister(context);
+
+  expect(await platform.keyStore.readKey()).toBeNull();
+  expect(await listStoredFiles(platform)).toEqual([]);
+  expect(listCachedFiles(platform)).toEqual([]);
+});
+
+test('leaves no readable register when an erase is interrupted', async () => {
+  const context = await createSampleContext();
+  context.platform.sqlite.deleteDatabase = jest.fn().mockRejectedValue(new Error('I/O error'));
+
+  await expect(eraseRegister(context)).rejects.toThrow('I/O error');
+
+  await expect(openRegister(context.platform)).rejects.toMatchObject({
+    code: 'startup.errors.keyMissing',
+  });
 });

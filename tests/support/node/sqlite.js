@@ -47,8 +47,6 @@ export function createNodeSqlite(directory) {
       };
     },
 
-    hasDatabase: async (name) => fs.existsSync(sqlite.getPath(name)),
-
     listDatabaseNames: async () => fs.readdirSync(directory).filter((name) => name.endsWith('.db')),
 
     async deleteDatabase(name) {
