@@ -1,55 +1,38 @@
-import { router } from 'expo-router';
-import { FirstClassPrompt } from '../../src/components/classes/FirstClassPrompt';
-import { Header } from '../../src/components/ui/Header';
-import { IconButton } from '../../src/components/ui/IconButton';
-import { ListRow } from '../../src/components/ui/ListRow';
-import { QueryState } from '../../src/components/ui/QueryState';
-import { RowGroup } from '../../src/components/ui/RowGroup';
-import { Screen } from '../../src/components/ui/Screen';
-import { useClasses } from '../../src/hooks/classes';
+import { ActivityListScreen } from '../../src/components/classes/ActivityListScreen';
+import { ClassScreen } from '../../src/components/classes/ClassScreen';
+import { EmptyState } from '../../src/components/ui/EmptyState';
+import { SplitView } from '../../src/components/ui/SplitView';
+import { useActivities } from '../../src/hooks/activities';
+import { useDetailSelection } from '../../src/hooks/detailSelection';
 import { useTranslation } from '../../src/hooks/translation';
 
 export default function ClassesRoute() {
-  const { t, formatSlotTime } = useTranslation();
-  const classesQuery = useClasses();
-  const newClassButton = (
-    <IconButton
-      isPrimary
-      icon="add"
-      label={t('classes.new')}
-      onPress={() => router.navigate('/classes/new')}
-    />
+  const { t } = useTranslation();
+  const activitiesQuery = useActivities();
+  const { selectedId, openDetail, closeDetail } = useDetailSelection('/classes');
+  // The selected class disappears when its activity is deleted from the list.
+  const hasSelectedClass = activitiesQuery.data?.some(({ slots }) =>
+    slots.some((slot) => slot.id === selectedId),
   );
   return (
-    <Screen
-      header={
-        <Header
-          icon="basketball"
-          accent="indigo"
-          title={t('common.tabs.classes')}
-          actions={newClassButton}
+    <SplitView
+      list={
+        <ActivityListScreen
+          activitiesQuery={activitiesQuery}
+          selectedSlotId={selectedId}
+          onOpenClass={openDetail}
         />
       }
-    >
-      <QueryState query={classesQuery}>
-        {(classes) =>
-          classes.length === 0 ? (
-            <FirstClassPrompt />
-          ) : (
-            <RowGroup>
-              {classes.map((slot) => (
-                <ListRow
-                  key={slot.id}
-                  title={slot.activityName}
-                  subtitle={formatSlotTime(slot)}
-                  value={slot.enrolledCount}
-                  onPress={() => router.navigate(`/classes/${slot.id}/enrol`)}
-                />
-              ))}
-            </RowGroup>
-          )
-        }
-      </QueryState>
-    </Screen>
+      detail={hasSelectedClass && <ClassScreen key={selectedId} slotId={selectedId} />}
+      onCloseDetail={closeDetail}
+      placeholder={
+        <EmptyState
+          icon="people"
+          accent="indigo"
+          title={t('classes.placeholder.title')}
+          message={t('classes.placeholder.message')}
+        />
+      }
+    />
   );
 }

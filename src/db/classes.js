@@ -1,30 +1,29 @@
 import { buildActiveMemberCondition, buildEnrolledCondition } from './conditions';
-import { insertRows } from './rows';
+import { addEarlierSchedules } from './timetable';
 
-const SELECT_CLASSES = `
-  SELECT slots.*, activities.name AS activityName, activities.colour, activities.capacity,
-    (
-      SELECT count(DISTINCT memberId) FROM enrolments
-      WHERE slotId = slots.id AND ${buildEnrolledCondition('max(?, slots.fromDate)')}
-        AND ${buildActiveMemberCondition('memberId')}
-    ) AS enrolledCount,
-    EXISTS (SELECT 1 FROM sessions WHERE slotId = slots.id AND finishedAt IS NOT NULL) AS hasFinishedRoll
-  FROM slots JOIN activities ON activities.id = slots.activityId
-  WHERE slots.deletedAt IS NULL`;
+// A headcount only rises on a date when an enrolment starts, so its maximum is on one of those.
+const MAX_HEADCOUNT = `
+  SELECT coalesce(max((
+    SELECT count(*) FROM enrolments
+    WHERE slotId = slots.id AND ${buildEnrolledCondition('startDates.date')}
+      AND ${buildActiveMemberCondition('memberId')}
+  )), 0)
+  FROM (SELECT DISTINCT max(?, enrolledAt) AS date FROM enrolments WHERE slotId = slots.id) AS startDates`;
 
-/** Selects every undeleted slot with its activity and its headcount on `today`. */
-export function selectClasses(database, { today }) {
-  return database.all(`${SELECT_CLASSES} ORDER BY activityName, weekday, startTime`, [today]);
-}
-
-export function selectClass(database, { slotId, today }) {
-  return database.get(`${SELECT_CLASSES} AND slots.id = ?`, [today, slotId]);
-}
-
-export function insertActivity(database, activity) {
-  return insertRows(database, 'activities', [activity]);
-}
-
-export function insertSlot(database, slot) {
-  return insertRows(database, 'slots', [slot]);
+/**
+ * Selects every undeleted slot, or only `slotId`, with its activity and its `earlierSchedules`.
+ * `enrolledCount` is the highest headcount on or after `date`, so it includes future enrolments.
+ */
+export async function selectClasses(database, { date, slotId }) {
+  const slots = await database.all(
+    `SELECT slots.*, activities.name AS activityName, colour, capacity, notes,
+       (${MAX_HEADCOUNT}) AS enrolledCount,
+       EXISTS (
+         SELECT 1 FROM sessions WHERE slotId = slots.id AND finishedAt IS NOT NULL
+       ) AS hasFinishedRoll
+     FROM slots JOIN activities ON activities.id = slots.activityId
+     WHERE slots.deletedAt IS NULL ${slotId ? 'AND slots.id = ?' : ''}`,
+    slotId ? [date, slotId] : [date],
+  );
+  return addEarlierSchedules(database, slots);
 }

@@ -1,7 +1,8 @@
-import { insertRows, updateRow } from './rows';
+import { insertRows, JSON_LIST, updateRow } from './rows';
 
 const SELECT_SESSIONS = `
   SELECT sessions.*, activities.name AS activityName, activities.colour,
+    slots.deletedAt AS slotDeletedAt,
     CASE
       WHEN sessions.status <> 'scheduled' THEN sessions.status
       WHEN EXISTS (
@@ -9,7 +10,8 @@ const SELECT_SESSIONS = `
       ) THEN 'inProgress'
       ELSE 'notTaken'
     END AS rollStatus
-  FROM sessions JOIN activities ON activities.id = sessions.activityId`;
+  FROM sessions JOIN activities ON activities.id = sessions.activityId
+    LEFT JOIN slots ON slots.id = sessions.slotId`;
 
 /** Selects the stored sessions of the range, or only those of `slotId`. */
 export function selectSessions(database, { startDate, endDate, slotId }) {
@@ -26,6 +28,14 @@ export function selectSession(database, { id, slotId, date }) {
     : database.get(`${SELECT_SESSIONS} WHERE slotId = ? AND date = ?`, [slotId, date]);
 }
 
+/** Selects, in time order, the stored sessions of slots that are neither done nor cancelled. */
+export function selectScheduledSlotSessions(database) {
+  return database.all(
+    `${SELECT_SESSIONS} WHERE status = 'scheduled' AND slotId IS NOT NULL
+     ORDER BY date, sessions.startTime`,
+  );
+}
+
 export function insertSession(database, session) {
   const { id, slotId, activityId, date, startTime, endTime, location } = session;
   return insertRows(database, 'sessions', [
@@ -35,4 +45,20 @@ export function insertSession(database, session) {
 
 export function updateSession(database, sessionId, changes) {
   return updateRow(database, 'sessions', sessionId, changes);
+}
+
+/** Gives the times and location of `schedule` to the slot's unfinished sessions from `startDate`. */
+export function rescheduleUnfinishedSessions(database, { slotId, startDate, schedule }) {
+  return database.run(
+    `UPDATE sessions SET startTime = ?, endTime = ?, location = ?
+     WHERE slotId = ? AND date >= ? AND finishedAt IS NULL`,
+    [schedule.startTime, schedule.endTime, schedule.location, slotId, startDate],
+  );
+}
+
+export function cancelScheduledSessions(database, sessionIds) {
+  return database.run(
+    `UPDATE sessions SET status = 'cancelled' WHERE id IN ${JSON_LIST} AND status = 'scheduled'`,
+    [JSON.stringify(sessionIds)],
+  );
 }

@@ -1,26 +1,57 @@
-import { createClass, getClass, listClasses } from '../services/classes';
+import { createClass, getClass, getClassSessions, listClasses } from '../services/classes';
+import { changeSchedule, changeSlotDates, createSlot, endSlots, getSlot } from '../services/slots';
 import { joinDetails } from '../utils/text';
 import { useServiceMutation, useServiceQuery } from './services';
+import { useTimetableMutation } from './timetableChanges';
 import { useTranslation } from './translation';
 
 export function useClasses() {
   return useServiceQuery('classes', listClasses);
 }
 
-/** Returns the classes as options for a FilterChip or an OptionSheet. */
-export function useClassOptions() {
+/** Returns a function that names a class by its activity, weekday and start time. */
+export function useClassNameFormatter() {
   const { formatSlotTime } = useTranslation();
+  return (slot) => joinDetails(slot.activityName, formatSlotTime(slot));
+}
+
+/** Returns the classes that pass `isIncluded` as options for a FilterChip or an OptionSheet. */
+export function useClassOptions(isIncluded = () => true) {
+  const formatClassName = useClassNameFormatter();
   const { data: classes = [] } = useClasses();
-  return classes.map((slot) => ({
-    value: slot.id,
-    label: joinDetails(slot.activityName, formatSlotTime(slot)),
-  }));
+  return classes
+    .filter(isIncluded)
+    .map((slot) => ({ value: slot.id, label: formatClassName(slot) }));
 }
 
 export function useClass(slotId) {
   return useServiceQuery('class', getClass, { slotId });
 }
 
+export function useClassSessions(slotId) {
+  return useServiceQuery('classSessions', getClassSessions, { slotId });
+}
+
+export function useSlot(slotId) {
+  return useServiceQuery('slot', getSlot, { slotId });
+}
+
 export function useCreateClass() {
   return useServiceMutation(createClass);
+}
+
+export function useCreateSlot() {
+  return useServiceMutation(createSlot);
+}
+
+export function useChangeSchedule() {
+  return useTimetableMutation(changeSchedule);
+}
+
+export function useChangeSlotDates() {
+  return useTimetableMutation(changeSlotDates);
+}
+
+export function useEndSlots() {
+  return useTimetableMutation(endSlots);
 }

@@ -1,30 +1,72 @@
-import { enrolMembers, OVER_CAPACITY_ERROR } from '../services/enrolments';
+import {
+  changeEnrolmentStart,
+  getClassMember,
+  moveMember,
+  withdrawMember,
+} from '../services/enrolmentChanges';
+import { enrolMembers, listEnrolmentTargets, OVER_CAPACITY_ERROR } from '../services/enrolments';
+import { useClassNameFormatter, useClassOptions } from './classes';
 import { useConfirmation } from './feedback';
-import { useServiceMutation } from './services';
+import { useServiceMutation, useServiceQuery } from './services';
 import { useTranslation } from './translation';
 
-const isOverCapacity = (error) => error?.code === OVER_CAPACITY_ERROR;
+const isOverCapacityError = (error) => error?.code === OVER_CAPACITY_ERROR;
 
 /** A mutation for a `service` that enrols. Over capacity it asks the leader, then runs again. */
 export function useEnrolmentMutation(service) {
   const { t } = useTranslation();
   const confirm = useConfirmation();
-  const runService = useServiceMutation(service, { isErrorHandled: isOverCapacity });
+  const formatClassName = useClassNameFormatter();
+  const runService = useServiceMutation(service, { isErrorHandled: isOverCapacityError });
+
+  function describeExcess(slot) {
+    const { enrolledCount, capacity } = slot;
+    return t('classes.enrol.overCapacity', {
+      name: formatClassName(slot),
+      enrolledCount,
+      capacity,
+    });
+  }
 
   return async (input) => {
     const result = await runService(input);
-    if (!isOverCapacity(result.error)) return result;
+    if (!isOverCapacityError(result.error)) return result;
     const isConfirmed = await confirm({
       icon: 'warning',
       accent: 'amber',
       title: t('classes.enrol.overCapacityTitle'),
-      message: t(OVER_CAPACITY_ERROR, result.error.params),
+      message: result.error.params.slots.map(describeExcess).join('\n\n'),
       confirmLabel: t('classes.enrol.overCapacityConfirm'),
     });
     return isConfirmed ? runService({ ...input, isOverCapacityConfirmed: true }) : result;
   };
 }
 
+export function useEnrolmentTargets(slotId) {
+  return useServiceQuery('enrolmentTargets', listEnrolmentTargets, { slotId });
+}
+
+/** Returns, as options, the classes that a member of `slotId` can move to. */
+export function useMoveTargetOptions(slotId) {
+  return useClassOptions((slot) => slot.id !== slotId && !slot.isEnded);
+}
+
+export function useClassMember({ slotId, memberId }) {
+  return useServiceQuery('classMember', getClassMember, { slotId, memberId });
+}
+
 export function useEnrolMembers() {
   return useEnrolmentMutation(enrolMembers);
+}
+
+export function useMoveMember() {
+  return useEnrolmentMutation(moveMember);
+}
+
+export function useChangeEnrolmentStart() {
+  return useEnrolmentMutation(changeEnrolmentStart);
+}
+
+export function useWithdrawMember() {
+  return useServiceMutation(withdrawMember);
 }

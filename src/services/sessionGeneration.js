@@ -6,11 +6,7 @@ import {
   isDateInRange,
   listDates,
 } from '../utils/dates';
-
-/** Returns the weekday, times, location and interval that `slot` has on `date`. */
-export function getScheduleOnDate(slot, date) {
-  return slot.earlierSchedules.find((schedule) => date <= schedule.endDate) ?? slot;
-}
+import { getScheduleOnDate } from './schedules';
 
 function findFirstSessionDate(slot) {
   let date = slot.fromDate;
@@ -19,16 +15,16 @@ function findFirstSessionDate(slot) {
 }
 
 // Weeks are counted from the first session because week numbers repeat their parity after week 53.
-function countWeeksSinceFirstSession(slot, date) {
+function isEvenWeekSinceFirstSession(slot, date) {
   const firstMonday = getWeekRange(findFirstSessionDate(slot)).startDate;
-  return Math.floor(countDaysBetween(firstMonday, date) / 7);
+  return Math.floor(countDaysBetween(firstMonday, date) / 7) % 2 === 0;
 }
 
 function isScheduledOnDay(slot, { date, weekday }) {
   if (date < slot.fromDate || (slot.toDate !== null && date > slot.toDate)) return false;
   const schedule = getScheduleOnDate(slot, date);
   if (schedule.weekday !== weekday) return false;
-  return schedule.intervalWeeks === 1 || countWeeksSinceFirstSession(slot, date) % 2 === 0;
+  return schedule.intervalWeeks === 1 || isEvenWeekSinceFirstSession(slot, date);
 }
 
 function createUnstoredSession(slot, date) {
@@ -36,6 +32,7 @@ function createUnstoredSession(slot, date) {
   return {
     id: null,
     slotId: slot.id,
+    slotDeletedAt: null,
     activityId: slot.activityId,
     activityName: slot.activityName,
     colour: slot.colour,
@@ -50,10 +47,23 @@ function createUnstoredSession(slot, date) {
   };
 }
 
+/** Returns whether starting `slot` on `fromDate` would move its sessions to the other weeks. */
+export function isSwappingAlternateWeeks(slot, fromDate) {
+  const schedules = [...slot.earlierSchedules, slot];
+  return (
+    schedules.some((schedule) => schedule.intervalWeeks === 2) &&
+    !isEvenWeekSinceFirstSession(slot, findFirstSessionDate({ ...slot, fromDate }))
+  );
+}
+
+export function findHoliday(holidays, date) {
+  return holidays.find((holiday) => isDateInRange(date, holiday));
+}
+
 /** Generates the sessions of `slots` from `startDate` to `endDate`, outside `holidays`. */
 export function generateSessions({ slots, holidays, startDate, endDate }) {
   return listDates({ startDate, endDate })
-    .filter((date) => !holidays.some((holiday) => isDateInRange(date, holiday)))
+    .filter((date) => !findHoliday(holidays, date))
     .flatMap((date) => {
       const day = { date, weekday: getWeekday(date) };
       return slots

@@ -1,4 +1,10 @@
-import { insertSession, selectSession, updateSession } from '../db/sessions';
+import { deleteRow } from '../db/rows';
+import {
+  cancelScheduledSessions,
+  insertSession,
+  selectSession,
+  updateSession,
+} from '../db/sessions';
 import { AppError } from '../utils/AppError';
 import { parseSessionKey } from '../utils/sessionKey';
 import { dateSchema, noteSchema } from './schemas/fields';
@@ -46,9 +52,30 @@ export function cancelSession(context, { sessionKey }) {
   );
 }
 
+/** Cancels the stored, unfinished sessions `sessionIds` in one commit. Their marks are kept. */
+export async function cancelStoredSessions({ database }, { sessionIds }) {
+  await cancelScheduledSessions(database, sessionIds);
+}
+
 /** Returns a cancelled session to the status it had before. */
 export function reinstateSession(context, { sessionKey }) {
   return writeToSession(context, sessionKey, (transaction, session) =>
     updateSession(transaction, session.id, { status: session.finishedAt ? 'done' : 'scheduled' }),
   );
+}
+
+/** Returns false for a one-off session and for a roll kept from a deleted class. */
+export function hasClass(session) {
+  return session.slotId !== null && session.slotDeletedAt === null;
+}
+
+/** Deletes a session with its marks. One that has a class is refused: it would be generated again. */
+export function deleteSession({ database }, { sessionKey }) {
+  return database.transaction(async (transaction) => {
+    const session = await readSession(transaction, sessionKey);
+    if (hasClass(session)) {
+      throw new AppError('calendar.errors.notOneOff', `session ${sessionKey} belongs to a slot`);
+    }
+    await deleteRow(transaction, 'sessions', session.id);
+  });
 }

@@ -1,11 +1,17 @@
 import { selectRosterCounts } from '../db/rosters';
 import { selectSessions } from '../db/sessions';
 import { selectHolidaysInRange, selectTimetableSlots } from '../db/timetable';
+import { addDays } from '../utils/dates';
 import { getSessionKey } from '../utils/sessionKey';
 import { compareText } from '../utils/text';
 import { generateSessions } from './sessionGeneration';
 
 // A `range` is `{ startDate, endDate }`, with an optional `slotId` that narrows it to one class.
+
+export const OVERDUE_DAY_COUNT = 14;
+
+/** How far to look for a slot's next or previous sessions: longer than any summer holiday. */
+export const SESSION_SEARCH_DAY_COUNT = 182;
 
 function compareSessions(first, second) {
   return (
@@ -23,7 +29,7 @@ export async function readGeneratedSessions(executor, range) {
   return generateSessions({ slots, holidays, ...range });
 }
 
-async function readSessions(executor, range) {
+export async function readSessions(executor, range) {
   const generatedSessions = await readGeneratedSessions(executor, range);
   const storedSessions = await selectSessions(executor, range);
   const sessionsByKey = new Map();
@@ -34,7 +40,7 @@ async function readSessions(executor, range) {
   return [...sessionsByKey.values()].sort(compareSessions);
 }
 
-async function addRosterCounts(executor, sessions) {
+export async function addRosterCounts(executor, sessions) {
   const counts = await selectRosterCounts(executor, sessions);
   return sessions.map((session, index) => ({ ...session, ...counts[index] }));
 }
@@ -62,4 +68,10 @@ export function listUnfinishedSessions({ database }, range) {
     const summaries = await addRosterCounts(reader, unfinishedSessions);
     return summaries.filter((summary) => summary.memberCount > 0);
   });
+}
+
+/** Lists the unfinished sessions of the OVERDUE_DAY_COUNT days before `today`, latest first. */
+export async function listOverdueSessions(context, { today }) {
+  const range = { startDate: addDays(today, -OVERDUE_DAY_COUNT), endDate: addDays(today, -1) };
+  return (await listUnfinishedSessions(context, range)).reverse();
 }

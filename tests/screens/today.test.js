@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { createHoliday } from '../../src/services/holidays';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+import { TODAY } from '../support/testPlatform';
 import { createClassFixture, createTestContext, seedClass } from '../support/testRegister';
+import { LAST_WEEK, NEXT_WEEK } from '../support/timetable';
 
 test('lists the sessions of the day chosen in the date strip', async () => {
   const { context } = await createClassFixture();
@@ -29,4 +32,50 @@ test('uses French when it is the first supported device language', async () => {
 
   expect(await screen.findByText('Créez votre premier cours')).toBeOnTheScreen();
   expect(screen.getByText('Mercredi 10 mars')).toBeOnTheScreen();
+});
+
+test('opens the calendar on a second tap of a day', async () => {
+  const { context } = await createClassFixture();
+  await renderApp(context);
+
+  await pressControl('Saturday 13 March, 0 sessions', 'tab');
+  await pressControl('Saturday 13 March, 0 sessions', 'tab');
+
+  expect(await screen.findByRole('radio', { name: /^Saturday 13 March/ })).toBeChecked();
+});
+
+test('names the holiday that empties the day', async () => {
+  const { context } = await createClassFixture();
+  await createHoliday(context, { name: 'Half-term', startDate: TODAY, endDate: NEXT_WEEK });
+
+  await renderApp(context);
+
+  expect(await screen.findByText('Half-term')).toBeOnTheScreen();
+});
+
+describe('a roll not taken last week', () => {
+  async function openOverdueRolls() {
+    const { context } = await createClassFixture({ slot: { fromDate: LAST_WEEK } });
+    await renderApp(context);
+    await pressControl(/1 roll not taken/);
+  }
+
+  test('can be taken', async () => {
+    await openOverdueRolls();
+
+    await pressControl('Take the roll, Judo U12 · Wed 3 Mar');
+    await pressControl('All present');
+    await pressControl('Finish');
+
+    expect(await screen.findByText('All caught up')).toBeOnTheScreen();
+  });
+
+  test('can be cancelled', async () => {
+    await openOverdueRolls();
+
+    await pressControl('Cancel session, Judo U12 · Wed 3 Mar');
+    await pressControl('Cancel this session');
+
+    expect(await screen.findByText('All caught up')).toBeOnTheScreen();
+  });
 });

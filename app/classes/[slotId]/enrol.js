@@ -1,51 +1,17 @@
 import { useLocalSearchParams } from 'expo-router';
-import { MemberPickerScreen } from '../../../src/components/picker/MemberPickerScreen';
-import { Button } from '../../../src/components/ui/Button';
+import { EnrolmentPicker } from '../../../src/components/classes/EnrolmentPicker';
 import { QueryScreen } from '../../../src/components/ui/QueryState';
-import { useClass } from '../../../src/hooks/classes';
-import { useEnrolMembers } from '../../../src/hooks/enrolments';
-import { useMemberSelection } from '../../../src/hooks/memberSelection';
-import { useCloseScreen } from '../../../src/hooks/navigation';
+import { useEnrolmentTargets } from '../../../src/hooks/enrolments';
 import { useTranslation } from '../../../src/hooks/translation';
-import { joinDetails } from '../../../src/utils/text';
 
+/** With `scope=activity`, the picker starts with all of the activity's slots selected. */
 export default function EnrolRoute() {
-  const { slotId } = useLocalSearchParams();
+  const { slotId, scope } = useLocalSearchParams();
   const { t } = useTranslation();
-  const classQuery = useClass(slotId);
-  const enrolMembers = useEnrolMembers();
-  const closeScreen = useCloseScreen();
-  const [memberIds, setMemberIds] = useMemberSelection();
-
-  async function saveEnrolments() {
-    const { isSuccess } = await enrolMembers({ slotIds: [slotId], memberIds });
-    if (isSuccess) closeScreen();
-  }
-
-  function formatHeadcount({ enrolledCount, capacity }) {
-    const count = enrolledCount + memberIds.length;
-    return capacity === null ? t('common.memberCount', { count }) : `${count} / ${capacity}`;
-  }
-
+  const slotsQuery = useEnrolmentTargets(slotId);
   return (
-    <QueryScreen query={classQuery} title={t('classes.enrol.title')}>
-      {(slot) => (
-        <MemberPickerScreen
-          title={t('classes.enrol.title')}
-          subtitle={joinDetails(slot.activityName, formatHeadcount(slot))}
-          selectedIds={memberIds}
-          onSelectionChange={setMemberIds}
-          lockedIds={slot.memberIds}
-          lockedLabel={t('classes.enrol.alreadyEnrolled')}
-          footer={
-            <Button
-              label={t('classes.enrol.confirm', { count: memberIds.length })}
-              isDisabled={memberIds.length === 0}
-              onPress={saveEnrolments}
-            />
-          }
-        />
-      )}
+    <QueryScreen query={slotsQuery} title={t('classes.enrol.title')}>
+      {(slots) => <EnrolmentPicker slots={slots} isInitiallyAllSlots={scope === 'activity'} />}
     </QueryScreen>
   );
 }

@@ -4,14 +4,14 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
 /** `children` are further buttons. */
-export function FirstClassPrompt({ children }) {
+export function FirstClassPrompt({ message, children }) {
   const { t } = useTranslation();
   return (
     <EmptyState
       icon="basketball"
       accent="indigo"
       title={t('classes.empty.title')}
-      message={t('classes.empty.message')}
+      message={message ?? t('classes.empty.message')}
     >
       <Button
         icon="add"

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useMembers } from '../../hooks/members';
+import { NO_PICKER_FILTERS } from '../../hooks/memberSelection';
 import { useTranslation } from '../../hooks/translation';
 import { MAX_WIDTHS } from '../../theme/metrics';
-import { toggleItem } from '../../utils/collections';
 import { formatFullName } from '../../utils/text';
 import { MemberName } from '../members/MemberName';
 import { Avatar } from '../ui/Avatar';
@@ -16,66 +17,132 @@ import { QueryState } from '../ui/QueryState';
 import { RowList } from '../ui/RowList';
 import { Screen } from '../ui/Screen';
 import { SearchField } from '../ui/SearchField';
+import { Section } from '../ui/Section';
+import { PickerFilters } from './PickerFilters';
 
 const openMemberForm = () => router.navigate('/members/new');
 
-/** Picks members. Those of `lockedIds` are already in, and show `lockedLabel`. */
-export function MemberPickerScreen({
-  title,
-  subtitle,
-  footer,
-  selectedIds,
-  onSelectionChange,
-  lockedIds,
-  lockedLabel,
-}) {
+function pinMembers(members, pinnedIds) {
+  const pinnedIdSet = new Set(pinnedIds);
+  const isPinned = (member) => pinnedIdSet.has(member.id);
+  return [...members.filter(isPinned), ...members.filter((member) => !isPinned(member))];
+}
+
+function ListHeading({ members, selection }) {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
-  const membersQuery = useMembers({ query });
-
-  function renderMember(member) {
-    const isLocked = lockedIds.includes(member.id);
-    return (
-      <ChoiceRow
-        label={formatFullName(member)}
-        leading={<Avatar member={member} />}
-        title={<MemberName member={member} />}
-        subtitle={isLocked && lockedLabel}
-        isDisabled={isLocked}
-        isChecked={isLocked || selectedIds.includes(member.id)}
-        onPress={() => onSelectionChange(toggleItem(selectedIds, member.id))}
-      />
-    );
-  }
-
-  const newMemberButton = (
-    <IconButton icon="person-add-outline" label={t('members.new')} onPress={openMemberForm} />
+  const memberIds = members.map((member) => member.id).filter((id) => !selection.isLocked(id));
+  const action = memberIds.every(selection.isSelected)
+    ? { label: t('classes.picker.selectNone'), onPress: () => selection.deselectMembers(memberIds) }
+    : { label: t('classes.picker.selectAll'), onPress: () => selection.selectMembers(memberIds) };
+  return (
+    <Section
+      title={t('common.memberCount', { count: members.length })}
+      action={memberIds.length > 0 && action}
+    />
   );
-  const header = (
-    <Header isModal title={title} subtitle={subtitle} actions={newMemberButton}>
-      <SearchField label={t('members.search')} value={query} onChange={setQuery} />
-    </Header>
+}
+
+function MemberChoice({ member, selection, lockedLabel }) {
+  const isLocked = selection.isLocked(member.id);
+  const isSelected = selection.isSelected(member.id);
+  const changeSelection = isSelected ? selection.deselectMembers : selection.selectMembers;
+  return (
+    <ChoiceRow
+      label={formatFullName(member)}
+      leading={<Avatar member={member} />}
+      title={<MemberName member={member} />}
+      subtitle={isLocked ? lockedLabel : member.categoryName}
+      isDisabled={isLocked}
+      isChecked={isLocked || isSelected}
+      isHighlighted={isSelected}
+      onPress={() => changeSelection([member.id])}
+    />
   );
-  const emptyState = query ? (
-    <NoMatchState onClear={() => setQuery('')} />
-  ) : (
+}
+
+function NoMembersState({ onImport }) {
+  const { t } = useTranslation();
+  return (
     <EmptyState
       icon="people"
       accent="blue"
-      title={t('members.empty.title')}
-      message={t('members.empty.message')}
+      title={t('classes.picker.empty.title')}
+      message={t('classes.picker.empty.message')}
     >
-      <Button icon="add" label={t('members.empty.action')} onPress={openMemberForm} />
+      <Button icon="add" label={t('classes.picker.empty.action')} onPress={openMemberForm} />
+      {onImport && (
+        <Button variant="secondary" label={t('classes.picker.import')} onPress={onImport} />
+      )}
     </EmptyState>
+  );
+}
+
+/**
+ * Edits `selection`, from useMemberSelection; its locked members show `lockedLabel`. `pinnedIds` are
+ * listed first, `children` go above the list, and `onImport` adds a link to the import.
+ */
+export function MemberPickerScreen({
+  selection,
+  lockedLabel,
+  pinnedIds = [],
+  footer,
+  onImport,
+  children,
+  ...headerProps
+}) {
+  const { t } = useTranslation();
+  const [filters, setFilters] = useState(NO_PICKER_FILTERS);
+  const membersQuery = useMembers(filters);
+  const isFiltered = Object.values(filters).some(Boolean);
+
+  const actions = (
+    <>
+      {onImport && (
+        <IconButton icon="download-outline" label={t('classes.picker.import')} onPress={onImport} />
+      )}
+      <IconButton icon="person-add-outline" label={t('members.new')} onPress={openMemberForm} />
+    </>
+  );
+  const header = (
+    <Header isModal actions={actions} {...headerProps}>
+      <SearchField
+        label={t('members.search')}
+        value={filters.query}
+        onChange={(query) => setFilters({ ...filters, query })}
+      />
+    </Header>
+  );
+  const emptyState = isFiltered ? (
+    <NoMatchState onClear={() => setFilters(NO_PICKER_FILTERS)} />
+  ) : (
+    <NoMembersState onImport={onImport} />
+  );
+
+  // A search hides `children`, so that its results stay above the keyboard.
+  const renderListHeader = (members) => (
+    <View style={styles.listHeader}>
+      {members.length > 0 && filters.query === '' && children}
+      <PickerFilters filters={filters} onChange={setFilters} />
+      {members.length > 0 && <ListHeading members={members} selection={selection} />}
+    </View>
   );
 
   return (
     <Screen header={header} footer={footer} isScrollable={false} maxWidth={MAX_WIDTHS.form}>
       <QueryState query={membersQuery} hasMargin>
         {(members) => (
-          <RowList items={members} renderRow={renderMember} ListEmptyComponent={emptyState} />
+          <RowList
+            items={pinMembers(members, pinnedIds)}
+            ListHeaderComponent={renderListHeader(members)}
+            ListEmptyComponent={emptyState}
+            renderRow={(member) => (
+              <MemberChoice member={member} selection={selection} lockedLabel={lockedLabel} />
+            )}
+          />
         )}
       </QueryState>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ listHeader: { gap: 10, paddingBottom: 10 } });

@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
+import { useCloseWithToast } from '../../hooks/closeWithToast';
 import { useConfirmation } from '../../hooks/feedback';
 import { useSavedMarkCount } from '../../hooks/marks';
 import { useResetRoll } from '../../hooks/rolls';
-import { useCancelSession, useReinstateSession } from '../../hooks/sessions';
+import { useCancelSession, useDeleteSession, useReinstateSession } from '../../hooks/sessions';
 import { useTranslation } from '../../hooks/translation';
+import { hasClass } from '../../services/sessions';
 import { MenuButton } from '../ui/MenuButton';
 
 export function RollMenu({ session, isEditable }) {
@@ -12,10 +14,14 @@ export function RollMenu({ session, isEditable }) {
   const resetRoll = useResetRoll();
   const cancelSession = useCancelSession();
   const reinstateSession = useReinstateSession();
+  const deleteSession = useDeleteSession();
+  const closeWithToast = useCloseWithToast('calendar.deletion.done');
   const sessionKey = session.key;
   const markCount = useSavedMarkCount(sessionKey);
   const isCancelled = session.status === 'cancelled';
-  const canReset = !isCancelled && (markCount > 0 || session.status === 'done');
+  const isStarted = markCount > 0 || session.status === 'done';
+  // A reset would leave a deleted class with a roll to take, so its sessions offer Delete instead.
+  const canReset = isStarted && !isCancelled && session.slotDeletedAt === null;
 
   async function confirmReset() {
     const isConfirmed = await confirm({
@@ -27,12 +33,37 @@ export function RollMenu({ session, isEditable }) {
     if (isConfirmed) await resetRoll({ sessionKey });
   }
 
+  async function confirmDeletion() {
+    const messageKey = markCount > 0 ? 'calendar.deletion.marks' : 'calendar.deletion.noMarks';
+    const isConfirmed = await confirm({
+      title: t('calendar.deletion.title'),
+      message: t(messageKey, { count: markCount }),
+      confirmLabel: t('common.actions.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    const { isSuccess } = await deleteSession({ sessionKey });
+    if (isSuccess) closeWithToast();
+  }
+
   const items = [
     isEditable && {
       label: t('roll.add.title'),
       icon: 'person-add',
       accent: 'blue',
       onPress: () => router.navigate(`/roll/${sessionKey}/add`),
+    },
+    hasClass(session) && {
+      label: t('calendar.openClass'),
+      icon: 'basketball',
+      accent: 'indigo',
+      onPress: () => router.navigate(`/classes/${session.slotId}`),
+    },
+    session.slotId === null && {
+      label: t('calendar.oneOff.edit'),
+      icon: 'create',
+      accent: 'indigo',
+      onPress: () => router.navigate(`/sessions/${sessionKey}`),
     },
     isCancelled
       ? {
@@ -49,9 +80,15 @@ export function RollMenu({ session, isEditable }) {
         },
     canReset && {
       label: t('roll.reset.action'),
-      icon: 'trash',
+      icon: 'arrow-undo',
       accent: 'red',
       onPress: confirmReset,
+    },
+    !hasClass(session) && {
+      label: t('calendar.deletion.action'),
+      icon: 'trash',
+      accent: 'red',
+      onPress: confirmDeletion,
     },
   ];
   return <MenuButton title={session.activityName} items={items} />;

@@ -38,7 +38,11 @@ export function SessionCard({ session, title = session.activityName, isSelected,
         leading={times}
         title={title}
         titleWeight="semibold"
-        subtitle={joinDetails(session.location, describeHeadcount(t, session))}
+        subtitle={joinDetails(
+          session.slotId === null && t('calendar.oneOff.label'),
+          session.location,
+          describeHeadcount(t, session),
+        )}
         trailing={<RollStatusBadge rollStatus={session.rollStatus} />}
       />
     </Card>

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useToday } from '../../hooks/clock';
 import { useHasSavedMarks } from '../../hooks/marks';
@@ -5,17 +6,20 @@ import { useDaySessions } from '../../hooks/sessions';
 import { useTranslation } from '../../hooks/translation';
 import { capitalizeText } from '../../utils/text';
 import { Header } from '../ui/Header';
+import { IconButton } from '../ui/IconButton';
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
 import { DateStrip } from './DateStrip';
 import { DaySessions } from './DaySessions';
 import { EmptyDay } from './EmptyDay';
+import { Reminders } from './Reminders';
 
 function DayScreen({ today, selectedKey, onOpenSession }) {
   const { t, formatDate } = useTranslation();
   const [date, setDate] = useState(today);
   const sessionsQuery = useDaySessions(date);
   const isToday = date === today;
+  const openCalendar = () => router.navigate({ pathname: '/calendar', params: { date } });
 
   // Marks reload nothing, so the badge beside an open roll is refreshed when its first mark lands.
   const hasMarks = useHasSavedMarks(selectedKey);
@@ -30,26 +34,37 @@ function DayScreen({ today, selectedKey, onOpenSession }) {
       accent="green"
       title={isToday ? t('common.tabs.today') : capitalizeText(formatDate(date, 'weekday'))}
       subtitle={capitalizeText(formatDate(date, isToday ? 'dayLong' : 'long'))}
+      actions={
+        <IconButton icon="calendar-outline" label={t('calendar.title')} onPress={openCalendar} />
+      }
     >
-      <DateStrip today={today} selectedDate={date} onSelectDate={setDate} />
+      <DateStrip
+        today={today}
+        selectedDate={date}
+        onSelectDate={setDate}
+        onOpenCalendar={openCalendar}
+      />
     </Header>
   );
 
   return (
     <Screen header={header}>
       <QueryState query={sessionsQuery}>
-        {(sessions) =>
-          sessions.length === 0 ? (
-            <EmptyDay />
-          ) : (
-            <DaySessions
-              sessions={sessions}
-              isToday={isToday}
-              selectedKey={selectedKey}
-              onOpenSession={onOpenSession}
-            />
-          )
-        }
+        {(sessions) => (
+          <>
+            {sessions.length === 0 ? (
+              <EmptyDay date={date} onOpenCalendar={openCalendar} />
+            ) : (
+              <DaySessions
+                sessions={sessions}
+                isToday={isToday}
+                selectedKey={selectedKey}
+                onOpenSession={onOpenSession}
+              />
+            )}
+            {isToday && <Reminders today={today} />}
+          </>
+        )}
       </QueryState>
     </Screen>
   );
