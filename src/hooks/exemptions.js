@@ -12,7 +12,7 @@ function buildConversionDialog(t, count) {
     actions: [
       { label: t('members.exemptions.convert.confirm'), value: 'convert', variant: 'primary' },
       { label: t('members.exemptions.convert.keep', { count }), value: 'keep' },
-      { label: t('common.discard.cancel'), value: null },
+      { label: t('common.actions.cancel'), value: null },
     ],
   };
 }

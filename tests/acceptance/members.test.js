@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createMemberFixture } from '../support/members';
 import { disableNetwork } from '../support/network';
 import { pressControl, renderApp, typeText } from '../support/renderApp';
@@ -59,10 +59,10 @@ test('acceptance check 12: a deleted member leaves the lists and the statistics'
   expect(screen.getByText(/2 attendance records.*Backups made earlier/)).toBeOnTheScreen();
   await pressControl('Delete permanently');
 
-  expect(await screen.findByText('Malo Bernard')).toBeOnTheScreen();
-  expect(screen.queryByText('Jade Chevalier')).toBeNull();
+  await waitFor(() => expect(screen.queryByText('Jade Chevalier')).not.toBeOnTheScreen());
+  expect(screen.getByText('Malo Bernard')).toBeOnTheScreen();
   await pressControl('Stats', 'tab');
-  expect(await screen.findByText('Malo Bernard')).toBeOnTheScreen();
-  expect(screen.queryByText('Jade Chevalier')).toBeNull();
+  await waitFor(() => expect(screen.queryByText('Jade Chevalier')).not.toBeOnTheScreen());
+  expect(screen.getByText('Malo Bernard')).toBeOnTheScreen();
   expect(await readStatuses(context, sessionKey)).toHaveLength(1);
 });

@@ -90,6 +90,14 @@ describe('record forms', () => {
     ]);
   });
 
+  test('keeps the duration when the start date moves past the end date', async () => {
+    await openMemberRoute(await createMemberFixture(), '/exemption');
+
+    await pickDateTime('Start date', '2027-04-01');
+
+    expect(screen.getByLabelText('End date, 7 Apr 2027')).toBeOnTheScreen();
+  });
+
   test.each([
     ['Change to exempt', 'exempt'],
     ['Keep the absence', 'absent_unjustified'],

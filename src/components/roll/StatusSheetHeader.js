@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { MIN_ABSENCE_STREAK } from '../../config/reports';
 import { useCallPhone, useCallTargets } from '../../hooks/emergencyContacts';
 import { useAbsenceStreak } from '../../hooks/statistics';
 import { useTranslation } from '../../hooks/translation';
@@ -13,6 +12,9 @@ import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { RowGroup } from '../ui/RowGroup';
 import { Text } from '../ui/Text';
+
+// Lower than the follow-up threshold of Stats, so that the leader hears of a streak early.
+const MIN_MISSED_COUNT = 2;
 
 function CallList({ targets }) {
   const { t } = useTranslation();
@@ -54,7 +56,7 @@ export function StatusSheetHeader({ session, member, onClose }) {
         <Avatar member={member} />
         <View style={styles.name}>
           <MemberName member={member} role="heading" />
-          {missedCount >= MIN_ABSENCE_STREAK && (
+          {missedCount >= MIN_MISSED_COUNT && (
             <Text variant="caption" colour="secondary">
               {t('members.missedSessions', { count: missedCount })}
             </Text>

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { useMemberAttendanceCounts } from '../../../hooks/statistics';
 import { useTranslation } from '../../../hooks/translation';
 import { calculateAttendanceRate } from '../../../utils/attendanceRate';
 import { StatusTiles } from '../../stats/StatusTiles';
@@ -7,7 +6,7 @@ import { Card } from '../../ui/Card';
 import { QueryState } from '../../ui/QueryState';
 import { Text } from '../../ui/Text';
 
-export function AttendanceCard({ memberId }) {
+export function AttendanceCard({ countsQuery }) {
   const { t, formatPercentage } = useTranslation();
 
   function renderCounts(countsByStatus) {
@@ -32,7 +31,7 @@ export function AttendanceCard({ memberId }) {
     );
   }
 
-  return <QueryState query={useMemberAttendanceCounts(memberId)}>{renderCounts}</QueryState>;
+  return <QueryState query={countsQuery}>{renderCounts}</QueryState>;
 }
 
 const styles = StyleSheet.create({

@@ -1,19 +1,15 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useToday } from '../../../hooks/clock';
-import { useMemberHistory } from '../../../hooks/members';
 import { useTranslation } from '../../../hooks/translation';
 import { QueryState } from '../../ui/QueryState';
 import { AbsenceSheet } from '../history/AbsenceSheet';
 import { HistoryRow } from '../history/HistoryRow';
 import { DetailSection } from './DetailSection';
 
-const RECENT_RECORD_COUNT = 5;
-
-export function HistorySection({ memberId }) {
+export function HistorySection({ memberId, historyQuery }) {
   const { t } = useTranslation();
   const today = useToday();
-  const historyQuery = useMemberHistory({ memberId, limit: RECENT_RECORD_COUNT });
   const [absence, setAbsence] = useState(null);
   const seeAllAction = {
     label: t('common.actions.seeAll'),

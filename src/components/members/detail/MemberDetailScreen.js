@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { useWindowDimensions } from 'react-native';
 import { useMemberActions } from '../../../hooks/memberActions';
-import { useExportMemberData, useMemberProfile } from '../../../hooks/members';
+import { useExportMemberData, useMemberHistory, useMemberProfile } from '../../../hooks/members';
 import { useCloseScreen } from '../../../hooks/navigation';
+import { useMemberAttendanceCounts } from '../../../hooks/statistics';
 import { useTranslation } from '../../../hooks/translation';
 import { formatFullName } from '../../../utils/text';
 import { Header } from '../../ui/Header';
@@ -20,8 +21,9 @@ import { ContactsSection, ExemptionsSection, ObservationsSection } from './Recor
 
 // In a window shorter than this, at the default text size, the identity scrolls with the content.
 const FIXED_IDENTITY_MIN_HEIGHT = 700;
+const RECENT_RECORD_COUNT = 5;
 
-function LoadedMember({ member }) {
+function LoadedMember({ member, countsQuery, historyQuery }) {
   const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
   const name = formatFullName(member);
@@ -64,9 +66,9 @@ function LoadedMember({ member }) {
     <Screen header={<Header actions={headerActions}>{isIdentityFixed && identity}</Header>}>
       {!isIdentityFixed && identity}
       <MemberAlerts member={member} onUnarchive={() => actions.setArchived(false)} />
-      <AttendanceCard memberId={member.id} />
+      <AttendanceCard countsQuery={countsQuery} />
       <ContactsSection member={member} />
-      <HistorySection memberId={member.id} />
+      <HistorySection memberId={member.id} historyQuery={historyQuery} />
       <ClassesSection member={member} onEnrol={actions.enrolInClass} />
       <ExemptionsSection member={member} />
       <ObservationsSection member={member} />
@@ -76,9 +78,15 @@ function LoadedMember({ member }) {
 }
 
 export function MemberDetailScreen({ memberId }) {
+  // Queries complete in order, so the profile comes last and the screen appears in one render.
+  const countsQuery = useMemberAttendanceCounts(memberId);
+  const historyQuery = useMemberHistory({ memberId, limit: RECENT_RECORD_COUNT });
+  const profileQuery = useMemberProfile(memberId);
   return (
-    <QueryScreen query={useMemberProfile(memberId)}>
-      {(member) => <LoadedMember member={member} />}
+    <QueryScreen query={profileQuery}>
+      {(member) => (
+        <LoadedMember member={member} countsQuery={countsQuery} historyQuery={historyQuery} />
+      )}
     </QueryScreen>
   );
 }

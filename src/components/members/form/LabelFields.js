@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLabels } from '../../../hooks/labels';
 import { useTranslation } from '../../../hooks/translation';
 import { toggleItem } from '../../../utils/collections';
 import { Field } from '../../form/Field';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
+import { ChipGroup } from '../../ui/ChipGroup';
 import { LabelSheet } from '../labels/LabelSheet';
 
 function LabelChips({ kind, title, selectedIds, onToggle }) {
@@ -15,7 +16,7 @@ function LabelChips({ kind, title, selectedIds, onToggle }) {
   const [isCreating, setIsCreating] = useState(false);
   return (
     <Field label={title}>
-      <View role="group" aria-label={title} style={styles.chips}>
+      <ChipGroup>
         {labels.map(({ id, name }) => (
           <Chip
             key={id}
@@ -31,7 +32,7 @@ function LabelChips({ kind, title, selectedIds, onToggle }) {
           onPress={() => setIsCreating(true)}
           style={styles.newButton}
         />
-      </View>
+      </ChipGroup>
       {isCreating && (
         <LabelSheet
           kind={kind}
@@ -71,6 +72,5 @@ export function GroupsField() {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   newButton: { maxWidth: '100%' },
 });

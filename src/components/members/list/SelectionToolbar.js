@@ -25,7 +25,7 @@ function ToolbarButton({ label, icon, colour = 'link', onPress, ...props }) {
       {isBusy ? (
         <ActivityIndicator aria-hidden color={spinnerColour} />
       ) : (
-        <Icon name={icon} size={22} colour={colour} />
+        <Icon name={icon} size={20} colour={colour} />
       )}
       <Text variant="label" colour={colour}>
         {label}

@@ -4,7 +4,7 @@ import { useDeleteExemption, useSaveExemption } from '../../../hooks/exemptions'
 import { useSchemaForm } from '../../../hooks/forms';
 import { useTranslation } from '../../../hooks/translation';
 import { EXEMPTION_SCOPES, exemptionSchema } from '../../../services/schemas/member';
-import { addDays } from '../../../utils/dates';
+import { addDays, countDaysBetween } from '../../../utils/dates';
 import { DateTimeField } from '../../form/DateTimeField';
 import { FieldRow } from '../../form/Field';
 import { SelectField } from '../../form/SelectField';
@@ -57,6 +57,13 @@ export function ExemptionForm({ member, recordId }) {
     note: exemption?.note ?? '',
   });
 
+  // A start date moved past the end date takes the end date along, keeping the duration.
+  function shiftEndDate(startDate, previousStartDate) {
+    const endDate = form.getValues('endDate');
+    if (startDate <= endDate) return;
+    form.setValue('endDate', addDays(endDate, countDaysBetween(previousStartDate, startDate)));
+  }
+
   return (
     <RecordFormScreen
       textKey="members.exemptions"
@@ -68,7 +75,12 @@ export function ExemptionForm({ member, recordId }) {
     >
       <Card>
         <FieldRow>
-          <DateTimeField name="startDate" label={t('members.exemptions.startDate')} isRequired />
+          <DateTimeField
+            name="startDate"
+            label={t('members.exemptions.startDate')}
+            isRequired
+            onValueChange={shiftEndDate}
+          />
           <DateTimeField name="endDate" label={t('members.exemptions.endDate')} isRequired />
         </FieldRow>
         <DurationChips />

@@ -1,13 +1,13 @@
 import { useFormContext, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../ui/Chip';
+import { ChipGroup } from '../../ui/ChipGroup';
 
 /** Sets the field `name` of the surrounding form to one of `options`, each `{ value, label }`. */
 export function SuggestionChips({ name, options }) {
   const { setValue } = useFormContext();
   const fieldValue = useWatch({ name });
   return (
-    <View style={styles.chips}>
+    <ChipGroup>
       {options.map(({ value, label }) => (
         <Chip
           key={label}
@@ -16,10 +16,6 @@ export function SuggestionChips({ name, options }) {
           onPress={() => setValue(name, value, { shouldDirty: true, shouldValidate: true })}
         />
       ))}
-    </View>
+    </ChipGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -4 },
-});
