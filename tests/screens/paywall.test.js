@@ -51,12 +51,16 @@ describe('offer', () => {
     expect(screen.queryByText(UNREACHABLE_MESSAGE)).toBeNull();
   });
 
-  test('links to the terms', async () => {
+  test.each([
+    ['Terms', '/settings/terms'],
+    ['Privacy', '/settings/privacy'],
+  ])('links to the %s page', async (label, expectedPath) => {
     await openPaywall();
 
-    await pressControl('Terms', 'link');
+    await pressControl(label, 'link');
 
-    expect(await screen.findByText('Payment and renewal')).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: new RegExp(`^${label}`) })).toBeOnTheScreen();
+    expect(screen).toHavePathname(expectedPath);
   });
 
   test('is not shown to a subscriber', async () => {
