@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
-import { isCorruptionError, createUnreadableError } from '../db/connection';
+import { createUnreadableError, isCorruptionError } from '../db/connection';
 import { openRegister } from '../services/register';
 import { createStore } from '../store/createStore';
 import { showToast } from '../store/toastSlice';
@@ -45,6 +45,7 @@ export function useRuntime(platform) {
 
   const restartApp = useCallback(
     async ({ nextRoute, toast } = {}) => {
+      await runtime.queryClient.cancelQueries();
       await runtime.context.database?.close();
       setRuntime(null);
       setLastRestart({ nextRoute, toast });

@@ -93,7 +93,7 @@ export function ReviewStep({ flow, isRecovery, ...pageProps }) {
   const createdAt = new Date(flow.backup.createdAt);
 
   function describeReplacement() {
-    if (!currentCounts) return t('backup.restore.confirmMessage');
+    if (!currentCounts?.memberCount) return t('backup.restore.confirmMessage');
     return t('backup.restore.confirmMessageWithCounts', {
       members: t('common.memberCount', { count: currentCounts.memberCount }),
       rolls: t('backup.restore.rollCount', { count: currentCounts.rollCount }),
@@ -124,8 +124,8 @@ export function ReviewStep({ flow, isRecovery, ...pageProps }) {
         message={t('backup.restore.summaryMessage', { time: toTimeString(createdAt) })}
       />
       <RegisterCounts counts={flow.backup.counts} />
-      <PickedFileRow flow={flow} />
       <Notice icon="warning" accent="amber" message={t('backup.restore.warning')} />
+      <PickedFileRow flow={flow} />
     </SettingsPage>
   );
 }

@@ -17,7 +17,10 @@ function BackgroundCover() {
   );
 }
 
-/** Draws the passcode prompts over `children(isLocked)`, and the lock over both. */
+/**
+ * Draws the passcode prompts over `children(isLocked)`, and the lock over both. `settings` is null
+ * on the recovery screen, which has no lock.
+ */
 export function LockGate({ settings, children }) {
   const hasPasscode = Boolean(settings?.hasPasscode);
   const { isLockDue, isInBackground, unlockApp } = useLock();
@@ -38,7 +41,7 @@ export function LockGate({ settings, children }) {
     prompt.resolve(isSuccess);
   }
 
-  const promptScreen = prompt && (
+  const promptScreen = prompt && settings && (
     <prompt.Component
       settings={settings}
       onSuccess={() => closePrompt(true)}

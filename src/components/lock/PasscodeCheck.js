@@ -46,10 +46,11 @@ export function PasscodeCheck({ settings, onSuccess, onCancel, children }) {
   }
 
   const isLockedOut = lockoutSeconds > 0;
+  const reason = onCancel ? t('lock.check.reason') : null;
   return (
     <PasscodeScreen
       title={t(isLockedOut ? 'lock.check.lockoutTitle' : 'lock.check.title')}
-      hint={isLockedOut ? t('lock.check.countdown', { count: lockoutSeconds }) : null}
+      hint={isLockedOut ? t('lock.check.countdown', { count: lockoutSeconds }) : reason}
       errorMessage={errorMessage}
       value={passcode}
       minLength={settings.passcodeLength}
