@@ -21,7 +21,9 @@ function formatCell(value, dialect) {
 export function formatCsvRows(rows, language) {
   const dialect = DIALECTS[language];
   return rows
-    .map((row) => row.map((value) => formatCell(value, dialect)).join(dialect.separator) + LINE_ENDING)
+    .map(
+      (row) => row.map((value) => formatCell(value, dialect)).join(dialect.separator) + LINE_ENDING,
+    )
     .join('');
 }
 

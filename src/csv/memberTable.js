@@ -1,6 +1,7 @@
 import { joinGroupNames } from './cellEscapes';
+import { listContactFields } from './contactFields';
 
-const MEMBER_COLUMNS = [
+export const MEMBER_COLUMNS = [
   'firstName',
   'lastName',
   'birthDate',
@@ -15,10 +16,6 @@ const MEMBER_COLUMNS = [
   'medicalAlert',
   'archived',
 ];
-
-function listContactColumns(contactIndex) {
-  return ['Name', 'Relation', 'Phone'].map((part) => `contact${contactIndex + 1}${part}`);
-}
 
 function listMemberCells(member, contactIndexes) {
   const cellByColumn = { ...member, groups: joinGroupNames(member.groups) };
@@ -37,7 +34,7 @@ export function buildMemberTable(members) {
   );
   const contactIndexes = Array.from({ length: contactCount }, (_, index) => index);
   return {
-    header: [...MEMBER_COLUMNS, ...contactIndexes.flatMap(listContactColumns)],
+    header: [...MEMBER_COLUMNS, ...listContactFields(contactCount)],
     rows: members.map((member) => listMemberCells(member, contactIndexes)),
   };
 }

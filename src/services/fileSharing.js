@@ -44,9 +44,3 @@ export function shareCsv(context, { fileName, language, header, rowBatches }) {
     writeCsv({ language, header, rowBatches }, writeBytes),
   );
 }
-
-export function shareTextFile(context, { fileName, mimeType, text }) {
-  return shareNewFile(context, { fileName, mimeType }, (writeBytes) =>
-    writeBytes(new TextEncoder().encode(text)),
-  );
-}

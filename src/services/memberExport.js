@@ -1,18 +1,18 @@
 import { buildMemberTable } from '../csv/memberTable';
-import { selectMemberRecords } from '../db/memberRecords';
+import { selectFullMembers } from '../db/fullMembers';
+import { getToday } from './clock';
 import { shareCsv } from './fileSharing';
-import { listMembers } from './members';
 
 function shareMembers(context, { fileName, language, members }) {
   const { header, rows } = buildMemberTable(members);
   return shareCsv(context, { fileName, language, header, rowBatches: [rows] });
 }
 
-/** Shares the members who match `filters` or, without `filters`, everyone, archived or not. */
-export async function exportMembers(context, { fileName, language, filters }) {
-  const memberIds = filters && (await listMembers(context, filters)).map((member) => member.id);
-  const members = await selectMemberRecords(context.database, memberIds);
-  await shareMembers(context, { fileName, language, members });
+/** Shares the members who match the `filters` of listMembers: by default, archived ones too. */
+export async function exportMembers(context, { filters = { isArchived: null }, ...file }) {
+  const today = getToday(context);
+  const members = await selectFullMembers(context.database, { ...filters, today });
+  return shareMembers(context, { ...file, members });
 }
 
 /** Shares a members file that has only its header. */
