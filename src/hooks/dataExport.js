@@ -1,5 +1,8 @@
+import { exportAllData } from '../services/dataExport';
 import { exportMembers, exportTemplate } from '../services/memberExport';
 import { useToday } from './clock';
+import { useJob } from './job';
+import { useReauthentication } from './reauthentication';
 import { useServiceMutation } from './services';
 import { useTranslation } from './translation';
 
@@ -20,4 +23,17 @@ export function useExportTemplate() {
   const file = useExportFile('template');
   const runExport = useServiceMutation(exportTemplate);
   return () => runExport(file);
+}
+
+/** Returns the state of useJob, and `exportAllData`, which first asks for the passcode. */
+export function useExportAllData() {
+  const file = useExportFile('all');
+  const reauthenticate = useReauthentication();
+  const { runJob, ...job } = useJob(exportAllData);
+  return {
+    ...job,
+    async exportAllData() {
+      if (await reauthenticate()) await runJob(file);
+    },
+  };
 }

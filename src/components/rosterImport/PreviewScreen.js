@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useImportBaseline, useImportDraft } from '../../hooks/rosterImport';
+import { useTranslation } from '../../hooks/translation';
+import { MAX_WIDTHS } from '../../theme/metrics';
+import { joinDetails } from '../../utils/text';
+import { Header } from '../ui/Header';
+import { QueryScreen } from '../ui/QueryState';
+import { Screen } from '../ui/Screen';
+import { createColumnSection } from './columnSection';
+import { CountTiles } from './CountTiles';
+import { FieldSheet } from './FieldSheet';
+import { FreeLimitCard } from './FreeLimitCard';
+import { ImportButton } from './ImportButton';
+import { createDoubtSection, createErrorSection, createMemberSection } from './lineSections';
+import { ReadingOptions } from './ReadingOptions';
+import { RegisterOptions } from './RegisterOptions';
+import { SectionedList } from './SectionedList';
+import { SourceErrorNotice } from './SourceErrorNotice';
+
+function Preview({ source: { fileName, sheets }, baseline, initialSlotId, onImported, onBack }) {
+  const { t } = useTranslation();
+  const draft = useImportDraft({ sheets, baseline, initialSlotId });
+  const [selectedColumn, setSelectedColumn] = useState(null);
+  const { roster, plan } = draft;
+  const skippedCount = plan.skippedRows.length;
+
+  const subtitle = joinDetails(
+    fileName,
+    t('rosterImport.rowCount', { count: roster.table.rows.length }),
+  );
+  const sections = [
+    createDoubtSection(t, draft),
+    createColumnSection(t, roster, setSelectedColumn),
+    createErrorSection(t, roster.errors),
+    createMemberSection(t, { id: 'new', accent: 'green', rows: plan.newRows }),
+    createMemberSection(t, { id: 'skipped', accent: 'amber', rows: plan.skippedRows }),
+    createMemberSection(t, { id: 'known', accent: 'blue', rows: plan.knownRows }),
+  ];
+
+  return (
+    <Screen
+      header={<Header title={t('rosterImport.title')} subtitle={subtitle} onClose={onBack} />}
+      footer={<ImportButton draft={draft} onImported={onImported} />}
+      isScrollable={false}
+      maxWidth={MAX_WIDTHS.form}
+    >
+      <SectionedList sections={sections}>
+        {roster.tableError ? (
+          <SourceErrorNotice error={roster.tableError} />
+        ) : (
+          <CountTiles
+            newCount={plan.newRows.length}
+            knownCount={plan.knownRows.length}
+            errorCount={roster.errors.length}
+          />
+        )}
+        <ReadingOptions sheets={sheets} draft={draft} />
+        {skippedCount > 0 && (
+          <FreeLimitCard title={t('rosterImport.limit.willSkip', { count: skippedCount })} />
+        )}
+        {!roster.tableError && <RegisterOptions draft={draft} />}
+      </SectionedList>
+      {selectedColumn && (
+        <FieldSheet
+          column={selectedColumn}
+          columns={roster.table.columns}
+          onChange={(field) => draft.setColumnField(selectedColumn.index, field)}
+          onClose={() => setSelectedColumn(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function PreviewScreen(props) {
+  const { t } = useTranslation();
+  return (
+    <QueryScreen query={useImportBaseline()} title={t('rosterImport.title')}>
+      {(baseline) => <Preview baseline={baseline} {...props} />}
+    </QueryScreen>
+  );
+}

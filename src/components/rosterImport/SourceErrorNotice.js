@@ -1,0 +1,14 @@
+import { View } from 'react-native';
+import { useTranslation } from '../../hooks/translation';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import { Notice } from '../ui/Notice';
+
+export function SourceErrorNotice({ error }) {
+  const { t } = useTranslation();
+  const { key, params } = getErrorMessage(error, 'rosterImport.errors.unreadable');
+  return (
+    <View role="alert">
+      <Notice icon="alert-circle" accent="red" message={t(key, params)} />
+    </View>
+  );
+}
