@@ -32,7 +32,7 @@ export function selectAbsenceStreaks(database, scope) {
 
 /** Selects the unarchived members with an absence after their last attendance in `scope`. */
 export function selectLastAbsentMembers(database, scope) {
-  const records = buildCountedRecords(scope, { isGroupedByMember: true });
+  const records = buildCountedRecords(scope);
   return database.all(
     `SELECT id, firstName, lastName, photoPath FROM members
      WHERE archived = 0 AND id IN (

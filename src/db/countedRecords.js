@@ -1,3 +1,4 @@
+import { countDaysBetween } from '../utils/dates';
 import { JSON_LIST } from './rows';
 
 // A `scope` selects attendance records. Its keys are those of the two tables below; a null or
@@ -19,29 +20,60 @@ const MEMBER_CONDITIONS = {
   groupId: '+attendance.memberId IN (SELECT memberId FROM memberGroups WHERE groupId = ?)',
 };
 
-const CONDITIONS = { ...SESSION_CONDITIONS, ...MEMBER_CONDITIONS };
+const LONG_PERIOD_DAYS = 183;
 
-// The index by member finds a few members' records, and groups the whole history without a sort.
-function shouldReadByMember(scope, isGroupedByMember) {
-  const hasEverySession = Object.keys(SESSION_CONDITIONS).every((key) => !scope[key]);
-  return Boolean(scope.memberId || scope.memberIds) || (isGroupedByMember && hasEverySession);
-}
-
-/**
- * Returns `{ sql, parameters }` for the FROM and WHERE clauses of the records that count in
- * `scope`: those of finished, uncancelled sessions. `isGroupedByMember` affects only speed.
- */
-export function buildCountedRecords(scope, { isGroupedByMember = false } = {}) {
-  const keys = Object.keys(CONDITIONS).filter((key) => scope[key]);
-  // CROSS JOIN fixes the join order.
-  const tables = shouldReadByMember(scope, isGroupedByMember)
-    ? 'attendance CROSS JOIN sessions'
-    : 'sessions CROSS JOIN attendance';
+function buildCondition(baseSql, conditions, scope) {
+  const keys = Object.keys(conditions).filter((key) => scope[key]);
   return {
-    sql: `FROM ${tables} ON attendance.sessionId = sessions.id
-      WHERE ${[`sessions.status = 'done'`, ...keys.map((key) => CONDITIONS[key])].join(' AND ')}`,
+    sql: [baseSql, ...keys.map((key) => conditions[key])].join(' AND '),
     parameters: keys.map((key) =>
       Array.isArray(scope[key]) ? JSON.stringify(scope[key]) : scope[key],
     ),
   };
+}
+
+/** `buildSql(sessionSql, memberSql)` must use its two conditions in that order. */
+function buildClauses(scope, buildSql) {
+  const session = buildCondition(`sessions.status = 'done'`, SESSION_CONDITIONS, scope);
+  const member = buildCondition('true', MEMBER_CONDITIONS, scope);
+  return {
+    sql: buildSql(session.sql, member.sql),
+    parameters: [...session.parameters, ...member.parameters],
+  };
+}
+
+/**
+ * Returns `{ sql, parameters }` for the FROM and WHERE clauses of the records that count in
+ * `scope`: those of finished, uncancelled sessions.
+ */
+export function buildCountedRecords(scope) {
+  // CROSS JOIN fixes the join order: a few members are read by their index, the rest by session.
+  const tables =
+    scope.memberId || scope.memberIds
+      ? 'attendance CROSS JOIN sessions'
+      : 'sessions CROSS JOIN attendance';
+  return buildClauses(
+    scope,
+    (sessionSql, memberSql) =>
+      `FROM ${tables} ON sessionId = sessions.id WHERE ${sessionSql} AND ${memberSql}`,
+  );
+}
+
+function isWideScope({ activityId, slotId, startDate, endDate }) {
+  if (activityId || slotId) return false;
+  return !startDate || !endDate || countDaysBetween(startDate, endDate) > LONG_PERIOD_DAYS;
+}
+
+/**
+ * Like buildCountedRecords, for a query that groups by member and reads no column of `sessions`.
+ * For a wide scope, scanning the index by member takes half the time of sorting the records.
+ */
+export function buildCountedRecordsByMember(scope) {
+  if (!isWideScope(scope)) return buildCountedRecords(scope);
+  return buildClauses(
+    scope,
+    (sessionSql, memberSql) =>
+      `FROM attendance
+       WHERE +sessionId IN (SELECT id FROM sessions WHERE ${sessionSql}) AND ${memberSql}`,
+  );
 }

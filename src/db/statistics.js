@@ -1,8 +1,14 @@
 import { ATTENDANCE_STATUSES } from '../config/attendance';
 import { buildStatusCountColumns } from './conditions';
-import { buildCountedRecords } from './countedRecords';
+import { buildCountedRecords, buildCountedRecordsByMember } from './countedRecords';
 
 const STATUS_COUNTS = buildStatusCountColumns('attendance.status');
+const STATUS_SUMS = ATTENDANCE_STATUSES.map(
+  (status) => `sum(iif(status = '${status}', recordCount, 0)) AS ${status}`,
+).join(', ');
+const JOIN_MEMBERS = 'CROSS JOIN members ON members.id = records.memberId';
+const NAME_ORDER = 'sortName, members.id';
+const TIME_ORDER = 'records.date, records.startTime, records.id';
 
 // The SQL of each column that a caller can ask for.
 const COLUMN_SQL = {
@@ -29,23 +35,26 @@ const COLUMN_SQL = {
   reason: 'records.reason',
 };
 
-function buildSelection(idSql, columns) {
-  const details = columns.map((column) => `${COLUMN_SQL[column]} AS "${column}"`);
-  return [idSql, ...details, ...ATTENDANCE_STATUSES].join(', ');
+function buildJsonObject(sqlByKey) {
+  return `json_object(${Object.entries(sqlByKey)
+    .map(([key, sql]) => `'${key}', ${sql}`)
+    .join(', ')})`;
 }
 
-function pickValues(row, keys) {
-  const values = {};
-  for (const key of keys) values[key] = row[key];
-  return values;
+/** The JSON object `{ id, countsByStatus, ...columns }` of a row with a column per status. */
+function buildCountsItem(idSql, columns) {
+  const counts = Object.fromEntries(ATTENDANCE_STATUSES.map((status) => [status, status]));
+  const details = Object.fromEntries(columns.map((column) => [column, COLUMN_SQL[column]]));
+  return buildJsonObject({ id: idSql, countsByStatus: buildJsonObject(counts), ...details });
 }
 
-function nestCounts(row, columns) {
-  return {
-    id: row.id,
-    countsByStatus: pickValues(row, ATTENDANCE_STATUSES),
-    ...pickValues(row, columns),
-  };
+// One JSON value crosses the driver faster than thousands of rows.
+async function selectJsonItems(database, { itemSql, orderSql, fromSql, parameters }) {
+  const { items } = await database.get(
+    `SELECT json_group_array(${itemSql} ORDER BY ${orderSql}) AS items FROM ${fromSql}`,
+    parameters,
+  );
+  return JSON.parse(items);
 }
 
 export async function selectHasCountedRecord(database) {
@@ -59,49 +68,47 @@ export function selectStatusCounts(database, scope) {
 }
 
 /** Selects `id`, `countsByStatus` and `columns` of each member with a record, in name order. */
-export async function selectMemberCounts(database, scope, columns) {
-  const records = buildCountedRecords(scope, { isGroupedByMember: true });
-  const rows = await database.all(
-    `SELECT ${buildSelection('members.id', columns)}
-     FROM (SELECT memberId, ${STATUS_COUNTS} ${records.sql} GROUP BY memberId) AS records
-     CROSS JOIN members ON members.id = records.memberId
-     ORDER BY sortName, members.id`,
-    records.parameters,
-  );
-  return rows.map((row) => nestCounts(row, columns));
+export function selectMemberCounts(database, scope, columns) {
+  const { sql, parameters } = buildCountedRecordsByMember(scope);
+  return selectJsonItems(database, {
+    itemSql: buildCountsItem('members.id', columns),
+    orderSql: NAME_ORDER,
+    // Grouping by status first spares each record the six comparisons of STATUS_COUNTS.
+    fromSql: `(
+      SELECT memberId, ${STATUS_SUMS} FROM (
+        SELECT memberId, attendance.status, count(*) AS recordCount ${sql}
+        GROUP BY memberId, attendance.status
+      ) GROUP BY memberId
+    ) AS records ${JOIN_MEMBERS}`,
+    parameters,
+  });
 }
 
 /** Selects `id`, `countsByStatus` and `columns` of each session with a record, in time order. */
-export async function selectSessionCounts(database, scope, columns) {
-  const records = buildCountedRecords(scope);
-  // Every index of sessions ends in date and id, so this grouping sorts no records.
-  const rows = await database.all(
-    `SELECT ${buildSelection('records.id', columns)}
-     FROM (
-       SELECT sessions.*, ${STATUS_COUNTS} ${records.sql} GROUP BY sessions.date, sessions.id
-     ) AS records
-     ORDER BY records.date, records.startTime, records.id`,
-    records.parameters,
-  );
-  return rows.map((row) => nestCounts(row, columns));
+export function selectSessionCounts(database, scope, columns) {
+  const { sql, parameters } = buildCountedRecords(scope);
+  return selectJsonItems(database, {
+    itemSql: buildCountsItem('records.id', columns),
+    orderSql: TIME_ORDER,
+    // Every index of sessions ends in date and id, so this grouping sorts no records.
+    fromSql: `(
+      SELECT sessions.*, ${STATUS_COUNTS} ${sql} GROUP BY sessions.date, sessions.id
+    ) AS records`,
+    parameters,
+  });
 }
 
 /** Selects the values of `columns`, as one array per record, in time order and then name order. */
-export async function selectRecordValues(database, scope, columns) {
-  const records = buildCountedRecords(scope);
-  // One JSON value crosses the driver faster than one object per record.
-  const { valuesJson } = await database.get(
-    `SELECT json_group_array(
-       json_array(${columns.map((column) => COLUMN_SQL[column]).join(', ')})
-       ORDER BY records.date, records.startTime, records.id, sortName, members.id
-     ) AS valuesJson
-     FROM (
-       SELECT sessions.*, memberId, attendance.status AS attendanceStatus, reason ${records.sql}
-     ) AS records
-     CROSS JOIN members ON members.id = records.memberId`,
-    records.parameters,
-  );
-  return JSON.parse(valuesJson);
+export function selectRecordValues(database, scope, columns) {
+  const { sql, parameters } = buildCountedRecords(scope);
+  return selectJsonItems(database, {
+    itemSql: `json_array(${columns.map((column) => COLUMN_SQL[column]).join(', ')})`,
+    orderSql: `${TIME_ORDER}, ${NAME_ORDER}`,
+    fromSql: `(
+      SELECT sessions.*, memberId, attendance.status AS attendanceStatus, reason ${sql}
+    ) AS records ${JOIN_MEMBERS}`,
+    parameters,
+  });
 }
 
 /** Returns the date before which there is no stored or generated session, or null. */

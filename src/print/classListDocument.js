@@ -6,8 +6,9 @@ import { markup } from './markup';
 const PAGE_BODY_HEIGHT = 840;
 const LINE_HEIGHT = 15;
 const ROW_PADDING = 11;
-const NAME_LINE_LENGTH = 20;
-const DETAIL_LINE_LENGTH = 36;
+const NAME_LINE_LENGTH = 24;
+const CONTACT_LINE_LENGTH = 44;
+const HEALTH_LINE_LENGTH = 30;
 
 const STYLES = markup`
   th, td { padding: 5px 6px; text-align: left; vertical-align: top; overflow-wrap: break-word; }
@@ -31,8 +32,8 @@ function countLines(paragraphs, lineLength) {
 function estimateRowHeight({ member, contacts, exemption }) {
   const lineCount = Math.max(
     countLines([formatFullName(member)], NAME_LINE_LENGTH),
-    countLines(contacts, DETAIL_LINE_LENGTH),
-    countLines([member.medicalAlert, exemption], DETAIL_LINE_LENGTH),
+    countLines(contacts, CONTACT_LINE_LENGTH),
+    countLines([member.medicalAlert, exemption], HEALTH_LINE_LENGTH),
   );
   return lineCount * LINE_HEIGHT + ROW_PADDING;
 }
@@ -76,8 +77,8 @@ function buildTable(translator, rows) {
       <thead>
         <tr>
           <th style="width: 8%">${t('common.status.present')}</th>
-          <th style="width: 22%">${t('stats.filters.memberId')}</th>
-          <th style="width: 37%">${t('stats.classList.contacts')}</th>
+          <th style="width: 24%">${t('stats.filters.memberId')}</th>
+          <th style="width: 39%">${t('stats.classList.contacts')}</th>
           <th>${t('stats.classList.health')}</th>
         </tr>
       </thead>

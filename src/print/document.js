@@ -33,8 +33,8 @@ const BASE_STYLES = markup`
   .secondary { color: ${colours.secondary}; }
   .unbroken { white-space: nowrap; }
   ${Object.entries(accents).map(
-    ([name, { background, foreground }]) =>
-      markup`.${name} { background: ${background}; color: ${foreground}; }`,
+    ([name, { tint, foreground }]) =>
+      markup`.${name} { background: ${tint}; color: ${foreground}; }`,
   )}`;
 
 /**

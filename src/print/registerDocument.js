@@ -2,21 +2,25 @@ import { ATTENDANCE_STATUSES } from '../config/attendance';
 import { formatFilterOption, formatScopeDates } from '../i18n/reportLabels';
 import { STATUS_APPEARANCE } from '../theme/statusAppearance';
 import { calculateAttendanceRate } from '../utils/attendanceRate';
-import { joinDetails } from '../utils/text';
+import { formatFullName, joinDetails } from '../utils/text';
 import { A4_LANDSCAPE, buildDocument } from './document';
 import { markup } from './markup';
 
 const MEMBERS_PER_PAGE = 20;
 const SESSIONS_PER_PAGE = 30;
+const NAME_LINE_LENGTH = 32;
 const CANCELLED_SYMBOL = '/';
 
 const STYLES = markup`
-  th, td { height: 23px; padding: 0; text-align: center; white-space: nowrap; overflow: hidden; }
+  th, td { height: 25px; padding: 0; text-align: center; white-space: nowrap; overflow: hidden; }
   td { font-weight: bold; }
   small { display: block; font-size: 8px; line-height: 10px; font-weight: normal; }
   footer b { display: inline-block; width: 15px; margin-right: 3px; text-align: center; }
   footer span { margin-right: 8px; }
   .name { padding: 0 6px; text-align: left; font-weight: normal; text-overflow: ellipsis; }
+  .name small { white-space: normal; max-height: 20px; }
+  .ratio { font-size: 10px; font-weight: normal; }
+  td.green { background: none; font-weight: normal; }
   .session { width: 2.3%; }
   .total { width: 5.5%; }`;
 
@@ -43,14 +47,20 @@ function buildStatusCell({ t }, member, session) {
 function buildTotalCells({ formatPercentage }, countsByStatus) {
   const { attendedCount, expectedCount, percentage } = calculateAttendanceRate(countsByStatus);
   return markup`
-    <td><small>${attendedCount} / ${expectedCount}</small></td>
+    <td class="ratio">${attendedCount} / ${expectedCount}</td>
     <td>${formatPercentage(percentage)}</td>`;
+}
+
+/** A long name takes two smaller lines, so that every row has the same height. */
+function buildName(member) {
+  const name = markup`<b>${member.lastName}</b> ${member.firstName}`;
+  return formatFullName(member).length > NAME_LINE_LENGTH ? markup`<small>${name}</small>` : name;
 }
 
 function buildMemberRow(translator, member, sessions) {
   return markup`
     <tr>
-      <th class="name"><b>${member.lastName}</b> ${member.firstName}</th>
+      <th class="name">${buildName(member)}</th>
       ${sessions.map((session) => buildStatusCell(translator, member, session))}
       ${buildTotalCells(translator, member.countsByStatus)}
     </tr>`;

@@ -76,15 +76,12 @@ function describeCell(t, session, status) {
   return status ? t(`common.status.${status}`) : t('stats.register.notOnRoll');
 }
 
-export const StatusCell = memo(function StatusCell({ member, session, size }) {
+/** `dateLabel` is the session's date, formatted once for the whole column. */
+export const StatusCell = memo(function StatusCell({ member, session, dateLabel, size }) {
   const styles = useStyles();
-  const { t, formatDate } = useTranslation();
+  const { t } = useTranslation();
   const status = member.statusByDate[session.date];
-  const labels = [
-    formatFullName(member),
-    formatDate(session.date),
-    describeCell(t, session, status),
-  ];
+  const labels = [formatFullName(member), dateLabel, describeCell(t, session, status)];
   return (
     <Touchable
       label={labels.join(', ')}

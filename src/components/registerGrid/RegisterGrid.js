@@ -5,6 +5,7 @@ import Animated, {
   useScrollOffset,
 } from 'react-native-reanimated';
 import { createStyleHook } from '../../hooks/theme';
+import { useTranslation } from '../../hooks/translation';
 import { useVirtualWindow } from '../../hooks/virtualWindow';
 import { CornerCell, DateCell, NameCell, StatusCell } from './RegisterCells';
 import { RegisterLegend } from './RegisterLegend';
@@ -19,6 +20,7 @@ const MAX_NAME_WIDTH_SHARE = 0.4;
  */
 export function RegisterGrid({ grid }) {
   const styles = useStyles();
+  const { formatDate } = useTranslation();
   const { width, height, fontScale } = useWindowDimensions();
   const textScale = Math.max(1, fontScale);
   const cellSize = Math.round(CELL_SIZE * textScale);
@@ -33,6 +35,7 @@ export function RegisterGrid({ grid }) {
   });
   const rowExtent = { height: rows.totalSize, paddingTop: rows.offset };
   const columnExtent = { width: columns.totalSize, paddingLeft: columns.offset };
+  const dateLabels = columns.visibleItems.map((session) => formatDate(session.date));
 
   const scrollRef = useAnimatedRef();
   const scrollOffset = useScrollOffset(scrollRef);
@@ -74,11 +77,12 @@ export function RegisterGrid({ grid }) {
             <View style={[rowExtent, columnExtent]}>
               {rows.visibleItems.map((member) => (
                 <View key={member.id} style={styles.row}>
-                  {columns.visibleItems.map((session) => (
+                  {columns.visibleItems.map((session, index) => (
                     <StatusCell
                       key={session.key}
                       member={member}
                       session={session}
+                      dateLabel={dateLabels[index]}
                       size={cellSize}
                     />
                   ))}
