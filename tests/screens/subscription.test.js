@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { DAY_MS } from '../../src/utils/dates';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
-import { emitAppState } from '../support/securityScreens';
+import { suspendApp } from '../support/securityScreens';
 import { createFreeContext, expireSubscription, shiftClock } from '../support/subscription';
 import { createTestContext, generateNames, seedMembers } from '../support/testRegister';
 
@@ -52,9 +52,7 @@ describe('entitlement check', () => {
     await screen.findByText(SUBSCRIBED_STATUS);
     const getEntitlement = jest.spyOn(context.platform.billing, 'getEntitlement');
 
-    await emitAppState('background');
-    shiftClock(context, elapsedMs);
-    await emitAppState('active');
+    await suspendApp(context.platform, elapsedMs);
 
     expect(getEntitlement).toHaveBeenCalledTimes(callCount);
   });

@@ -7,7 +7,7 @@ import { Card } from '../ui/Card';
 import { SummaryRow } from './SummaryRow';
 
 /** Says how many more members free mode allows. Renders nothing when subscribed. */
-export function FreePlacesCard({ style }) {
+export function FreePlacesCard() {
   const { t } = useTranslation();
   const { data: quota } = useMemberQuota();
   if (!quota || quota.isSubscribed) return null;
@@ -18,7 +18,7 @@ export function FreePlacesCard({ style }) {
       : { title: t('subscription.quota.full'), subtitle: t('subscription.quota.archivedCount') };
 
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       <SummaryRow {...summary}>
         <Button
           variant="link"
