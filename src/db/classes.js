@@ -11,10 +11,11 @@ const MAX_HEADCOUNT = `
   FROM (SELECT DISTINCT max(?, enrolledAt) AS date FROM enrolments WHERE slotId = slots.id) AS startDates`;
 
 /**
- * Selects every undeleted slot, or only `slotId`, with its activity and its `earlierSchedules`.
- * `enrolledCount` is the highest headcount on or after `date`, so it includes future enrolments.
+ * Selects the undeleted slots, or only those that match `slotId` or `activityId`, each with its
+ * activity and its `earlierSchedules`. `enrolledCount` is the highest headcount on or after `date`,
+ * so it includes future enrolments.
  */
-export async function selectClasses(database, { date, slotId }) {
+export async function selectClasses(database, { date, slotId, activityId }) {
   const slots = await database.all(
     `SELECT slots.*, activities.name AS activityName, colour, capacity, notes,
        (${MAX_HEADCOUNT}) AS enrolledCount,
@@ -22,8 +23,9 @@ export async function selectClasses(database, { date, slotId }) {
          SELECT 1 FROM sessions WHERE slotId = slots.id AND finishedAt IS NOT NULL
        ) AS hasFinishedRoll
      FROM slots JOIN activities ON activities.id = slots.activityId
-     WHERE slots.deletedAt IS NULL ${slotId ? 'AND slots.id = ?' : ''}`,
-    slotId ? [date, slotId] : [date],
+     WHERE slots.deletedAt IS NULL
+       ${slotId ? 'AND slots.id = ?' : ''} ${activityId ? 'AND activityId = ?' : ''}`,
+    [date, slotId, activityId].filter(Boolean),
   );
   return addEarlierSchedules(database, slots);
 }

@@ -1,4 +1,5 @@
 import { groupBy } from '../utils/collections';
+import { countDaysBetween, getWeekday } from '../utils/dates';
 import { insertRows, JSON_LIST, updateRow } from './rows';
 
 /** Returns `slots`, each with its `earlierSchedules` in date order. */
@@ -13,15 +14,21 @@ export async function addEarlierSchedules(database, slots) {
 
 /**
  * Selects the undeleted slots that run during the range, or only `slotId`, each with its activity
- * and its `earlierSchedules`.
+ * and its `earlierSchedules`. A range shorter than a week skips the slots of other weekdays.
  */
 export async function selectTimetableSlots(database, { startDate, endDate, slotId }) {
+  const lastDayOffset = countDaysBetween(startDate, endDate);
+  const parameters = [endDate, startDate, getWeekday(startDate), lastDayOffset, startDate];
   const slots = await database.all(
     `SELECT slots.*, activities.name AS activityName, activities.colour
      FROM slots JOIN activities ON activities.id = slots.activityId
      WHERE slots.deletedAt IS NULL AND activities.deletedAt IS NULL
-       AND fromDate <= ? AND (toDate IS NULL OR toDate >= ?) ${slotId ? 'AND slots.id = ?' : ''}`,
-    slotId ? [endDate, startDate, slotId] : [endDate, startDate],
+       AND fromDate <= ? AND (toDate IS NULL OR toDate >= ?)
+       AND (
+         (weekday - ? + 7) % 7 <= ?
+         OR slots.id IN (SELECT slotId FROM earlierSchedules WHERE endDate >= ?)
+       ) ${slotId ? 'AND slots.id = ?' : ''}`,
+    slotId ? [...parameters, slotId] : parameters,
   );
   return addEarlierSchedules(database, slots);
 }

@@ -42,8 +42,7 @@ export async function readActivity(context, executor, activityId) {
   if (!activity) {
     throw new AppError('classes.errors.activityNotFound', `no activity has the id ${activityId}`);
   }
-  const classes = await readClasses(context, executor);
-  return { ...activity, slots: classes.filter((slot) => slot.activityId === activityId) };
+  return { ...activity, slots: await readClasses(context, executor, { activityId }) };
 }
 
 export function getActivity(context, { activityId }) {

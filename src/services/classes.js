@@ -46,9 +46,9 @@ function compareClasses(first, second) {
   );
 }
 
-export async function readClasses(context, executor) {
+export async function readClasses(context, executor, { activityId } = {}) {
   const today = getToday(context);
-  const slots = await selectClasses(executor, { date: today });
+  const slots = await selectClasses(executor, { date: today, activityId });
   return slots.map((slot) => toClass(slot, today)).sort(compareClasses);
 }
 

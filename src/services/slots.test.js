@@ -32,6 +32,16 @@ describe('changeSchedule', () => {
     expect(await listSessions(fixture.context, pastRange)).toEqual(pastSessions);
   });
 
+  test('still opens an untaken roll on the earlier weekday', async () => {
+    const fixture = await createSeasonFixture();
+
+    await rescheduleClass(fixture, TODAY, { weekday: 5, ...EVENING });
+
+    expect(await readRollSession(fixture.context, fixture.getKey(LAST_WEEK))).toMatchObject({
+      startTime: '17:00',
+    });
+  });
+
   test('uses the new weekday from the effective date', async () => {
     const fixture = await createSeasonFixture();
 

@@ -82,7 +82,7 @@ export const slotEndSchema = z.object({ toDate: timetableDateSchema });
 export const enrolmentSchema = z.object({
   slotIds: z.array(idSchema),
   memberIds: z.array(idSchema),
-  enrolledAt: makeOptional(timetableDateSchema),
+  enrolledAt: makeOptional(dateSchema),
 });
 
 export const enrolmentChangeSchema = z.object({ effectiveDate: timetableDateSchema });
