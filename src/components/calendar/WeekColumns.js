@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../hooks/theme';
+import { useLayout, useTheme } from '../../hooks/theme';
 import { useTranslation } from '../../hooks/translation';
 import { RADII } from '../../theme/metrics';
 import { ROLL_STATUS_APPEARANCE } from '../../theme/statusAppearance';
@@ -12,8 +12,9 @@ import { Touchable } from '../ui/Touchable';
 import { DAY_MAX_FONT_SCALE } from './DayButton';
 
 function SessionBlock({ session }) {
-  const { key, activityName, date, startTime, rollStatus } = session;
-  const { t, formatDate } = useTranslation();
+  const { key, activityName, date, startTime, location, rollStatus } = session;
+  const { t, formatDate, formatTimeRange } = useTranslation();
+  const { hasRail: isWide } = useLayout();
   const accent = rollStatus === 'cancelled' ? 'slate' : session.colour;
   const { edge, tint } = useTheme().accents[accent];
   const { icon } = ROLL_STATUS_APPEARANCE[rollStatus];
@@ -24,8 +25,10 @@ function SessionBlock({ session }) {
     align: 'center',
     numberOfLines: 1,
     maxFontSizeMultiplier: DAY_MAX_FONT_SCALE,
-    style: styles.text,
+    style: [styles.text, !isWide && styles.narrowText],
   };
+  // A single long word is truncated rather than broken across two lines.
+  const nameLineCount = /[\s-]/.test(activityName) ? 2 : 1;
   return (
     <Touchable
       label={[activityName, formatDate(date, 'dayLong'), startTime, status].join(', ')}
@@ -33,10 +36,15 @@ function SessionBlock({ session }) {
       style={styles.target}
     >
       <View style={[styles.block, createEdgeStyle('top', edge), { backgroundColor: tint }]}>
-        <Text {...textProps}>{startTime}</Text>
-        <Text {...textProps} weight="regular" numberOfLines={2}>
+        <Text {...textProps}>{isWide ? formatTimeRange(session) : startTime}</Text>
+        <Text {...textProps} weight="regular" numberOfLines={nameLineCount}>
           {activityName}
         </Text>
+        {isWide && location !== null && (
+          <Text {...textProps} weight="regular">
+            {location}
+          </Text>
+        )}
         {icon && <Icon name={icon} size={13} colour={accent} />}
       </View>
     </Touchable>
@@ -63,5 +71,6 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   target: { padding: 2 },
   block: { alignItems: 'center', minHeight: 74, paddingVertical: 4, borderRadius: RADII.badge },
-  text: { maxWidth: '100%', fontSize: 11, letterSpacing: -0.3 },
+  text: { maxWidth: '100%' },
+  narrowText: { fontSize: 11, letterSpacing: -0.3 },
 });

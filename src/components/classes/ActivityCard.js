@@ -75,6 +75,7 @@ export function ActivityCard({ activity, selectedSlotId, onOpenClass, onOpenMenu
           label={t('classes.addSlot')}
           aria-label={`${t('classes.addSlot')}, ${activity.name}`}
           onPress={() => router.navigate(`/activities/${activity.id}/new-slot`)}
+          style={styles.addButton}
         />
       </View>
       {activity.slots.map((slot) => (
@@ -92,19 +93,18 @@ export function ActivityCard({ activity, selectedSlotId, onOpenClass, onOpenMenu
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 12,
     paddingHorizontal: 14,
     paddingVertical: 8,
   },
   menuButton: {
-    flexGrow: 1,
-    flexBasis: '52%',
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
   },
+  addButton: { maxWidth: '42%' },
   name: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   shrinkable: { flexShrink: 1 },
 });

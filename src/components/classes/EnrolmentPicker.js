@@ -88,16 +88,14 @@ export function EnrolmentPicker({ slots, isInitiallyAllSlots }) {
     >
       <RowGroup>
         <View style={styles.dateRow}>
-          <Columns minWidth={100}>
-            <View style={styles.centred}>
-              <Text>{t('classes.enrol.from')}</Text>
-            </View>
+          <Text style={styles.dateLabel}>{t('classes.enrol.from')}</Text>
+          <View style={styles.dateInput}>
             <DateTimeInput
               label={t('classes.enrol.from')}
               value={enrolledAt ?? slot.defaultEnrolmentDate}
               onChange={setEnrolledAt}
             />
-          </Columns>
+          </View>
         </View>
         {slots.length > 1 && (
           <ChoiceRow
@@ -114,5 +112,13 @@ export function EnrolmentPicker({ slots, isInitiallyAllSlots }) {
 
 const styles = StyleSheet.create({
   centred: { flexGrow: 1, justifyContent: 'center' },
-  dateRow: { paddingHorizontal: 14, paddingVertical: 8 },
+  dateRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 14,
+    paddingVertical: 8,
+  },
+  dateLabel: { flex: 1 },
+  dateInput: { width: '62%' },
 });

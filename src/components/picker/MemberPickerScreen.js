@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { useMembers } from '../../hooks/members';
 import { NO_PICKER_FILTERS } from '../../hooks/memberSelection';
 import { useTranslation } from '../../hooks/translation';
-import { MAX_WIDTHS } from '../../theme/metrics';
 import { formatFullName } from '../../utils/text';
 import { MemberName } from '../members/MemberName';
 import { Avatar } from '../ui/Avatar';
@@ -128,7 +127,7 @@ export function MemberPickerScreen({
   );
 
   return (
-    <Screen header={header} footer={footer} isScrollable={false} maxWidth={MAX_WIDTHS.form}>
+    <Screen header={header} footer={footer} isScrollable={false}>
       <QueryState query={membersQuery} hasMargin>
         {(members) => (
           <RowList

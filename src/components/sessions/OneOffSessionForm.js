@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -44,8 +45,10 @@ export function OneOffSessionForm({
   }
 
   // The form stays mounted under the picker, so that it keeps its input and its discard guard.
+  // The back swipe is off meanwhile, since it would close both.
   return (
     <>
+      <Stack.Screen options={{ gestureEnabled: !isPicking }} />
       <View style={isPicking ? styles.hidden : styles.form}>
         <FormScreen form={form} {...screenProps}>
           <Card>
