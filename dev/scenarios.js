@@ -1,7 +1,14 @@
 import { FREE_MEMBER_LIMIT } from '../src/config/subscription';
 import { setPasscode } from '../src/services/passcode';
 import { eraseRegister, hasRegister, openRegister } from '../src/services/register';
+import { getPortrait } from './browser/portraits';
+import { seedCrowdedClub } from './demo/seedCrowdedClub';
 import { seedDemoClub } from './demo/seedDemoClub';
+import {
+  LARGE_REGISTER,
+  seedSyntheticRegister,
+  TYPICAL_REGISTER,
+} from './demo/seedSyntheticRegister';
 
 const DEMO_PASSCODE = '1234';
 
@@ -23,6 +30,14 @@ const SCENARIOS = {
   lapsed: { seedRegister: seedDemoClub, isSubscribed: false },
   locked: { seedRegister: seedLockedClub, isSubscribed: true },
   recovery: { seedRegister: seedUnreadableClub, isSubscribed: true },
+  crowded: { seedRegister: seedCrowdedClub, isSubscribed: true, createPhoto: getPortrait },
+  typical: { seedRegister: seedSyntheticRegister, isSubscribed: true, ...TYPICAL_REGISTER },
+  large: {
+    seedRegister: seedSyntheticRegister,
+    isSubscribed: true,
+    ...LARGE_REGISTER,
+    createPhoto: getPortrait,
+  },
 };
 
 /**

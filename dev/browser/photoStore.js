@@ -1,22 +1,30 @@
-async function openDirectory() {
-  const root = await navigator.storage.getDirectory();
-  return root.getDirectoryHandle('photos', { create: true });
+const STORE_NAME = 'photos';
+
+let databasePromise;
+
+function waitForRequest(request) {
+  return new Promise((resolve, reject) => {
+    request.onsuccess = () => resolve(request.result);
+    request.onerror = () => reject(request.error);
+  });
 }
 
-/** Keeps photo files in the origin-private file system. */
+function openDatabase() {
+  const request = indexedDB.open('rollside');
+  request.onupgradeneeded = () => request.result.createObjectStore(STORE_NAME);
+  return waitForRequest(request);
+}
+
+async function runRequest(mode, createRequest) {
+  databasePromise ??= openDatabase();
+  const transaction = (await databasePromise).transaction(STORE_NAME, mode);
+  return waitForRequest(createRequest(transaction.objectStore(STORE_NAME)));
+}
+
+/** Keeps photo files in IndexedDB. */
 export const photoStore = {
-  async writeFile(fileName, bytes) {
-    const handle = await (await openDirectory()).getFileHandle(fileName, { create: true });
-    const stream = await handle.createWritable();
-    await stream.write(bytes);
-    await stream.close();
-  },
-
-  async readFile(fileName) {
-    const handle = await (await openDirectory()).getFileHandle(fileName);
-    return new Uint8Array(await (await handle.getFile()).arrayBuffer());
-  },
-
-  deleteFile: async (fileName) => (await openDirectory()).removeEntry(fileName),
-  listFileNames: async () => Array.fromAsync((await openDirectory()).keys()),
+  writeFile: (fileName, bytes) => runRequest('readwrite', (store) => store.add(bytes, fileName)),
+  readFile: (fileName) => runRequest('readonly', (store) => store.get(fileName)),
+  deleteFile: (fileName) => runRequest('readwrite', (store) => store.delete(fileName)),
+  listFileNames: () => runRequest('readonly', (store) => store.getAllKeys()),
 };

@@ -1,0 +1,146 @@
+import { insertMembers } from '../../src/db/members';
+import { insertRows } from '../../src/db/rows';
+import { updateSettings } from '../../src/db/settings';
+import { getTimestamp, getToday } from '../../src/services/clock';
+import { writePhoto } from '../../src/services/photos';
+import { SELECTABLE_COLOURS } from '../../src/config/colours';
+import { addDays, getWeekday } from '../../src/utils/dates';
+import { drawMark } from './history';
+import { createParentContact, createPerson } from './people';
+import { createRandom } from './random';
+
+export const TYPICAL_REGISTER = { memberCount: 250, recordCount: 20_000 };
+export const LARGE_REGISTER = { memberCount: 2500, recordCount: 200_000 };
+
+const CLASS_SIZE = 30;
+const SLOTS_PER_ACTIVITY = 3;
+// One leader's day does not grow with the register, so every size has as many sessions today.
+const TODAY_CLASS_COUNT = 3;
+const FIRST_CLASS_RECORD_SHARE = 0.05;
+const ABSENCE_RATE = 0.14;
+
+async function createMembers(context, random, { memberCount, createPhoto }) {
+  const today = getToday(context);
+  const timestamp = getTimestamp(context);
+  const members = [];
+  for (let index = 0; index < memberCount; index += 1) {
+    members.push({
+      id: context.platform.crypto.createId(),
+      ...createPerson(random, { index, age: 6 + random.getInteger(12), today }),
+      photoPath: createPhoto ? await writePhoto(context, await createPhoto(random)) : null,
+      groupIds: [],
+      createdAt: timestamp,
+      updatedAt: timestamp,
+    });
+  }
+  return members;
+}
+
+async function seedMemberRecords({ transaction, random, createId, today }, members) {
+  const contacts = members.map((member) => ({
+    id: createId(),
+    ...createParentContact(random, member),
+  }));
+  const exemptions = members
+    .filter(() => random.getFraction() < 0.1)
+    .map(({ id }) => {
+      const startDate = addDays(today, -random.getInteger(90));
+      return {
+        id: createId(),
+        memberId: id,
+        scope: 'full',
+        startDate,
+        endDate: addDays(startDate, 21),
+      };
+    });
+  await insertMembers(transaction, members);
+  await insertRows(transaction, 'emergencyContacts', contacts);
+  await insertRows(transaction, 'exemptions', exemptions);
+}
+
+/** Splits `members` into classes and shares `recordCount` between their weekly sessions. */
+function planClasses(members, recordCount) {
+  const classCount = Math.floor(members.length / CLASS_SIZE);
+  const sessionCount = Math.ceil(recordCount / CLASS_SIZE);
+  const firstSessionCount = Math.ceil(sessionCount * FIRST_CLASS_RECORD_SHARE);
+  return Array.from({ length: classCount }, (_, index) => ({
+    members: members.slice(index * CLASS_SIZE, (index + 1) * CLASS_SIZE),
+    dayOffset: index < TODAY_CLASS_COUNT ? 0 : 1 + (index % 6),
+    startHour: index < TODAY_CLASS_COUNT ? 17 + index : 8 + Math.floor(index / 6),
+    sessionCount:
+      index === 0
+        ? firstSessionCount
+        : Math.floor((sessionCount - firstSessionCount + index - 1) / (classCount - 1)),
+  }));
+}
+
+async function seedClass({ transaction, random, createId, today }, activityId, plan) {
+  const formatHour = (hour) => `${String(hour).padStart(2, '0')}:00`;
+  const schedule = {
+    activityId,
+    startTime: formatHour(plan.startHour),
+    endTime: formatHour(plan.startHour + 1),
+    location: 'Main hall',
+  };
+  const slotId = createId();
+  const fromDate = addDays(today, plan.dayOffset - 7 * plan.sessionCount);
+  const sessions = Array.from({ length: plan.sessionCount }, (_, week) => {
+    const date = addDays(fromDate, 7 * week);
+    return {
+      ...schedule,
+      id: createId(),
+      slotId,
+      date,
+      status: 'done',
+      finishedAt: `${date}T${schedule.startTime}:00.000Z`,
+    };
+  });
+  const enrolments = plan.members.map(({ id }) => ({ slotId, memberId: id, enrolledAt: fromDate }));
+  const records = sessions.flatMap((session) =>
+    plan.members.map(({ id }) => ({
+      sessionId: session.id,
+      memberId: id,
+      markedAt: session.finishedAt,
+      ...drawMark(random, ABSENCE_RATE),
+    })),
+  );
+  await insertRows(transaction, 'slots', [
+    { ...schedule, id: slotId, weekday: getWeekday(fromDate), intervalWeeks: 1, fromDate },
+  ]);
+  await insertRows(transaction, 'enrolments', enrolments);
+  await insertRows(transaction, 'sessions', sessions);
+  await insertRows(transaction, 'attendance', records);
+}
+
+/**
+ * Fills an empty register with `memberCount` members in classes of 30 and about `recordCount`
+ * attendance records. Today's first class holds 5% of them. `createPhoto(random)` gives JPEG bytes.
+ */
+export async function seedSyntheticRegister(context, { seed = 1, recordCount, ...memberOptions }) {
+  const random = createRandom(seed);
+  const { createId } = context.platform.crypto;
+  const members = await createMembers(context, random, memberOptions);
+  const plans = planClasses(members, recordCount);
+  const activities = Array.from(
+    { length: Math.ceil(plans.length / SLOTS_PER_ACTIVITY) },
+    (_, index) => ({
+      id: createId(),
+      name: `Squad ${index + 1}`,
+      colour: SELECTABLE_COLOURS[index % SELECTABLE_COLOURS.length],
+    }),
+  );
+
+  await context.database.transaction(async (transaction) => {
+    const seeder = { transaction, random, createId, today: getToday(context) };
+    await seedMemberRecords(seeder, members);
+    await insertRows(transaction, 'activities', activities);
+    for (const [index, plan] of plans.entries()) {
+      await seedClass(seeder, activities[index % activities.length].id, plan);
+    }
+    await updateSettings(transaction, {
+      passcodeOffered: true,
+      entitlementActive: true,
+      entitlementCheckedAt: getTimestamp(context),
+    });
+  });
+}
