@@ -25,20 +25,23 @@ export const MemberRow = memo(function MemberRow({
   onStartSelection,
 }) {
   const { t } = useTranslation();
-  const badge = describeBadge(t, member);
+  const badge = isSelecting ? null : describeBadge(t, member);
   const subtitle = joinDetails(member.categoryName, member.groupNames);
   const rowProps = {
     label: [formatFullName(member), subtitle, badge?.label].filter(Boolean).join(', '),
     leading: <Avatar member={member} />,
     title: <MemberName member={member} />,
     subtitle,
-    trailing: badge && <Badge {...badge} />,
     isHighlighted: isSelected,
     onPress: () => onPress(member.id),
   };
   return isSelecting ? (
     <ChoiceRow {...rowProps} isChecked={isSelected} />
   ) : (
-    <ListRow {...rowProps} onLongPress={() => onStartSelection([member.id])} />
+    <ListRow
+      {...rowProps}
+      trailing={badge && <Badge {...badge} />}
+      onLongPress={() => onStartSelection([member.id])}
+    />
   );
 });

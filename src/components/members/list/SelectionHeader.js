@@ -1,12 +1,22 @@
+import { useWindowDimensions } from 'react-native';
 import { useTranslation } from '../../../hooks/translation';
 import { Button } from '../../ui/Button';
 import { Header } from '../../ui/Header';
+import { IconButton } from '../../ui/IconButton';
+
+// Above this, a text button leaves no room for the title.
+const TEXT_BUTTON_MAX_FONT_SCALE = 1.2;
 
 /** The header of selection mode. "Select all" adds the listed `members` to the selection. */
 export function SelectionHeader({ members, selectedIds, onChange, onClose, children }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const combinedIds = [...new Set([...selectedIds, ...members.map((member) => member.id)])];
   const canSelectMore = combinedIds.length > selectedIds.length;
+  const buttonProps = {
+    label: t(canSelectMore ? 'members.selection.selectAll' : 'members.selection.selectNone'),
+    onPress: () => onChange(canSelectMore ? combinedIds : []),
+  };
   return (
     <Header
       isModal
@@ -14,11 +24,11 @@ export function SelectionHeader({ members, selectedIds, onChange, onClose, child
       subtitle={t('common.memberCount', { count: selectedIds.length })}
       onClose={onClose}
       actions={
-        <Button
-          variant="link"
-          label={t(canSelectMore ? 'members.selection.selectAll' : 'members.selection.selectNone')}
-          onPress={() => onChange(canSelectMore ? combinedIds : [])}
-        />
+        fontScale > TEXT_BUTTON_MAX_FONT_SCALE ? (
+          <IconButton icon="checkmark-done" {...buttonProps} />
+        ) : (
+          <Button variant="link" {...buttonProps} />
+        )
       }
     >
       {children}
