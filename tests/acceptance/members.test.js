@@ -4,6 +4,8 @@ import { disableNetwork } from '../support/network';
 import { pressControl, renderApp, typeText } from '../support/renderApp';
 import { createClassFixture, readStatuses } from '../support/testRegister';
 
+const queryMemberRow = (name) => screen.queryByRole('button', { name: new RegExp(name) });
+
 test('acceptance check 6: Member Detail shows 71% for 4 present, 1 late, 2 unjustified and 1 exempt', async () => {
   const { context } = await createMemberFixture({
     statuses: [
@@ -50,7 +52,7 @@ test('acceptance check 11: a member is created and a roll taken with no network 
 test('acceptance check 12: a deleted member leaves the lists and the statistics', async () => {
   const { context, sessionKey } = await createMemberFixture({ statuses: ['present', 'late'] });
   await renderApp(context, '/stats');
-  expect(await screen.findByText('Jade Chevalier')).toBeOnTheScreen();
+  await waitFor(() => expect(queryMemberRow('Jade Chevalier')).toBeOnTheScreen());
 
   await pressControl('Members', 'tab');
   await pressControl(/^Jade Chevalier/);
@@ -59,10 +61,10 @@ test('acceptance check 12: a deleted member leaves the lists and the statistics'
   expect(screen.getByText(/2 attendance records.*Backups made earlier/)).toBeOnTheScreen();
   await pressControl('Delete permanently');
 
-  await waitFor(() => expect(screen.queryByText('Jade Chevalier')).not.toBeOnTheScreen());
-  expect(screen.getByText('Malo Bernard')).toBeOnTheScreen();
+  await waitFor(() => expect(queryMemberRow('Jade Chevalier')).not.toBeOnTheScreen());
+  expect(queryMemberRow('Malo Bernard')).toBeOnTheScreen();
   await pressControl('Stats', 'tab');
-  await waitFor(() => expect(screen.queryByText('Jade Chevalier')).not.toBeOnTheScreen());
-  expect(screen.getByText('Malo Bernard')).toBeOnTheScreen();
+  await waitFor(() => expect(queryMemberRow('Jade Chevalier')).not.toBeOnTheScreen());
+  expect(queryMemberRow('Malo Bernard')).toBeOnTheScreen();
   expect(await readStatuses(context, sessionKey)).toHaveLength(1);
 });

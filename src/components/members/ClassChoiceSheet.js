@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useClasses } from '../../hooks/classes';
 import { useTranslation } from '../../hooks/translation';
+import { formatHeadcount } from '../classes/HeadcountMeter';
 import { Button } from '../ui/Button';
 import { QueryState } from '../ui/QueryState';
 import { RowGroup } from '../ui/RowGroup';
@@ -31,7 +32,7 @@ export function ClassChoiceSheet({ excludedSlotIds = [], onChoose, onClose }) {
           <ClassRow
             key={slot.id}
             slot={slot}
-            value={slot.capacity ? `${slot.enrolledCount} / ${slot.capacity}` : undefined}
+            value={formatHeadcount(t, slot)}
             hasChevron={false}
             onPress={() => chooseClass(slot.id)}
           />
