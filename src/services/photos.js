@@ -1,5 +1,6 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { selectPhotoPaths } from '../db/photos';
+import { closeAfterTask } from '../utils/resources';
 
 const RESIZE_OPTIONS = { width: 512, quality: 0.7 };
 
@@ -54,11 +55,7 @@ export async function deleteOrphanPhotos({ platform, database }) {
 
 async function readFileBytes(files, uri) {
   const file = await files.openFile(uri);
-  try {
-    return await file.readBytes(file.size);
-  } finally {
-    await file.close();
-  }
+  return closeAfterTask(file, () => file.readBytes(file.size));
 }
 
 /** Returns the image at `uri`, resized, as base64. Both plaintext cache files are deleted. */
