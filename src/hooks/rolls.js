@@ -24,20 +24,16 @@ export function useAddMembersToRoll() {
   return useServiceMutation(addMembersToRoll);
 }
 
-/** For a `service` that deletes marks, after which Undo would bring some of them back. */
-function useIrreversibleMutation(service) {
+export function useRemoveMemberFromRoll() {
+  return useServiceMutation(removeMemberFromRoll);
+}
+
+/** Also empties the undo stack, which would bring some of the cleared marks back. */
+export function useResetRoll() {
   const dispatch = useDispatch();
-  const runService = useServiceMutation(service);
+  const runResetRoll = useServiceMutation(resetRoll);
   return (input) => {
     dispatch(clearUndoStack(input));
-    return runService(input);
+    return runResetRoll(input);
   };
-}
-
-export function useRemoveMemberFromRoll() {
-  return useIrreversibleMutation(removeMemberFromRoll);
-}
-
-export function useResetRoll() {
-  return useIrreversibleMutation(resetRoll);
 }

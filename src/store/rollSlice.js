@@ -12,16 +12,28 @@ function omitWrite(writes, writeId) {
   return writes.filter((write) => write.writeId !== writeId);
 }
 
+function omitRemovedMembers(writes, savedMarks) {
+  return writes
+    .map(({ writeId, marks }) => ({
+      writeId,
+      marks: marks.filter((mark) => mark.memberId in savedMarks),
+    }))
+    .filter((write) => write.marks.length > 0);
+}
+
 export const rollSlice = createSlice({
   name: 'roll',
   initialState: {},
   reducers: {
     loadMarks(state, { payload: { sessionKey, members } }) {
+      const { pendingWrites, undoStack } = state[sessionKey] ?? EMPTY_ROLL;
+      const savedMarks = indexMarks(
+        members.map(({ id, status, reason }) => ({ memberId: id, status, reason })),
+      );
       state[sessionKey] = {
-        ...(state[sessionKey] ?? EMPTY_ROLL),
-        savedMarks: indexMarks(
-          members.map(({ id, status, reason }) => ({ memberId: id, status, reason })),
-        ),
+        savedMarks,
+        pendingWrites,
+        undoStack: omitRemovedMembers(undoStack, savedMarks),
         presetStatuses: Object.fromEntries(
           members.map((member) => [member.id, member.presetStatus]),
         ),
