@@ -7,21 +7,18 @@ const ICONS = {
 };
 
 /** A ListRow that is a `checkbox` or a `radio`. */
-export function ChoiceRow({ role = 'checkbox', isChecked, trailing, ...rowProps }) {
+export function ChoiceRow({ role = 'checkbox', isChecked, ...rowProps }) {
   return (
     <ListRow
       role={role}
       aria-checked={isChecked}
       hasChevron={false}
-      trailing={
-        <>
-          {trailing}
-          <Icon
-            name={isChecked ? ICONS[role].checked : ICONS[role].unchecked}
-            size={26}
-            colour={isChecked ? 'link' : 'placeholder'}
-          />
-        </>
+      control={
+        <Icon
+          name={isChecked ? ICONS[role].checked : ICONS[role].unchecked}
+          size={26}
+          colour={isChecked ? 'link' : 'placeholder'}
+        />
       }
       {...rowProps}
     />

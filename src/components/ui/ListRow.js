@@ -7,7 +7,8 @@ import { Touchable } from './Touchable';
 
 /**
  * A row of a RowGroup or RowList: an `icon` square or any `leading` element, a title and subtitle,
- * then a text `value` or any `trailing` element. `onPress` makes it a button with a chevron.
+ * then a text `value` or any `trailing` element, which wrap when they do not fit, and a `control`,
+ * which never wraps. `onPress` makes it a button with a chevron.
  */
 export function ListRow({
   icon,
@@ -18,6 +19,7 @@ export function ListRow({
   subtitle,
   value,
   trailing,
+  control,
   isHighlighted,
   hasChevron = true,
   ...props
@@ -43,6 +45,7 @@ export function ListRow({
         )}
         {trailing}
       </View>
+      {control}
       {props.onPress && hasChevron && <Icon name="chevron-forward" size={18} colour="secondary" />}
     </Container>
   );
