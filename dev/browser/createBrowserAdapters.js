@@ -11,6 +11,10 @@ const doNothing = async () => {};
 export function createBrowserAdapters() {
   // BottomSheetTextInput calls this on blur, and react-native-web has it under its former name.
   TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
+  // It also identifies its input through this method, and logs a warning without it.
+  HTMLInputElement.prototype.getScrollableNode = function getScrollableNode() {
+    return this;
+  };
 
   return {
     biometrics: { isAvailable: async () => false, hasDeviceLock: async () => false },
