@@ -24,13 +24,15 @@ export function useImportBaseline() {
 }
 
 /** Holds the leader's choices about `sheets`, with the `roster` and the `plan` that they lead to. */
-export function useImportDraft({ sheets, baseline, initialSlotId = null }) {
+export function useImportDraft({ sheets, baseline, initialSlotId }) {
   const today = useToday();
   const runImport = useEnrolmentMutation(importRoster);
   const [choices, setChoices] = useState({});
   const [linesAddedAsNew, setLinesAddedAsNew] = useState([]);
   const [shouldRestore, setShouldRestore] = useState(false);
-  const [slotId, setSlotId] = useState(initialSlotId);
+  const [slotId, setSlotId] = useState(
+    baseline.classes.find((slot) => slot.id === initialSlotId)?.id ?? null,
+  );
 
   const roster = useMemo(
     () => parseRoster(sheets, { ...choices, today }),

@@ -1,4 +1,5 @@
 import { writeCsv } from '../csv/csvWriter';
+import { closeAfterTask } from '../utils/resources';
 
 // A name has at most 255 bytes, and a character at most 4.
 const MAX_BASE_NAME_LENGTH = 60;
@@ -14,14 +15,6 @@ export function sanitizeFileName(fileName) {
   return (shortName || 'Rollside') + fileName.slice(extensionIndex);
 }
 
-async function writeAndCloseFile(file, writeContent) {
-  try {
-    await writeContent(file.writeBytes);
-  } finally {
-    await file.close();
-  }
-}
-
 /**
  * Shares a temporary file that `writeContent(writeBytes)` fills, and returns its URI. An incomplete
  * file is deleted; a shared one stays until the next launch, as the receiver may still be reading it.
@@ -29,7 +22,7 @@ async function writeAndCloseFile(file, writeContent) {
 export async function shareNewFile({ platform }, { fileName, mimeType }, writeContent) {
   const file = await platform.files.createTemporaryFile(sanitizeFileName(fileName));
   try {
-    await writeAndCloseFile(file, writeContent);
+    await closeAfterTask(file, () => writeContent(file.writeBytes));
     await platform.shareSheet.shareFile({ uri: file.uri, mimeType });
     return file.uri;
   } catch (error) {

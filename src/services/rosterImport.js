@@ -2,6 +2,7 @@ import { insertEmergencyContacts } from '../db/emergencyContacts';
 import { selectFullMembers, updateMemberFields } from '../db/fullMembers';
 import { insertMemberGroups, insertMembers, updateMembersArchived } from '../db/members';
 import { normalizeSearchText } from '../utils/text';
+import { listClasses } from './classes';
 import { getTimestamp } from './clock';
 import { writeEnrolments } from './enrolments';
 import { ensureCategories, ensureGroups } from './labels';
@@ -13,9 +14,11 @@ async function readImportBaseline(context, executor) {
   return { remainingCount, storedMembers: await selectFullMembers(executor) };
 }
 
-/** Returns what planImport needs of the register: `{ storedMembers, remainingCount }`. */
-export function getImportBaseline(context) {
-  return context.database.read((reader) => readImportBaseline(context, reader));
+/** Returns the `storedMembers` and `remainingCount` of planImport, and the running `classes`. */
+export async function getImportBaseline(context) {
+  const baseline = await context.database.read((reader) => readImportBaseline(context, reader));
+  const classes = await listClasses(context);
+  return { ...baseline, classes: classes.filter((slot) => !slot.isEnded) };
 }
 
 /** Creates the missing labels of `names` with `ensureLabels`. Returns a Map from each name to its id. */

@@ -1,16 +1,15 @@
 import { assertFileSize } from '../csv/roster/limits';
 import { readFileSheets, readTextSheets } from '../csv/roster/sheets';
+import { closeAfterTask } from '../utils/resources';
 
 // A source is `{ fileName, sheets }`. Pasted text has no `fileName`.
 
 async function readFileBytes(files, uri) {
   const file = await files.openFile(uri);
-  try {
+  return closeAfterTask(file, () => {
     assertFileSize(file.size);
-    return await file.readBytes(file.size);
-  } finally {
-    await file.close();
-  }
+    return file.readBytes(file.size);
+  });
 }
 
 /** Has the leader pick a file, and resolves to its source, or to null on cancel. */

@@ -52,13 +52,14 @@ function Preview({ source: { fileName, sheets }, baseline, initialSlotId, onImpo
             newCount={plan.newRows.length}
             knownCount={plan.knownRows.length}
             errorCount={roster.errors.length}
+            skippedCount={skippedCount}
           />
         )}
         <ReadingOptions sheets={sheets} draft={draft} />
         {skippedCount > 0 && (
           <FreeLimitCard title={t('rosterImport.limit.willSkip', { count: skippedCount })} />
         )}
-        {!roster.tableError && <RegisterOptions draft={draft} />}
+        {!roster.tableError && <RegisterOptions classes={baseline.classes} draft={draft} />}
       </SectionedList>
       {selectedColumn && (
         <FieldSheet

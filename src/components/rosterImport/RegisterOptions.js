@@ -1,4 +1,3 @@
-import { useClasses } from '../../hooks/classes';
 import { useTranslation } from '../../hooks/translation';
 import { formatFullName } from '../../utils/text';
 import { RowGroup } from '../ui/RowGroup';
@@ -8,9 +7,8 @@ import { formatExcerpt } from './labels';
 import { OptionRow } from './OptionRow';
 
 /** The choices about what the import also does: restore archived members, and enrol everyone. */
-export function RegisterOptions({ draft }) {
+export function RegisterOptions({ classes, draft }) {
   const { t, formatSlotTime } = useTranslation();
-  const { data: classes = [] } = useClasses();
   const archivedNames = draft.plan.archivedPeople.map(({ member }) => formatFullName(member));
   const classOptions = [
     {

@@ -66,7 +66,12 @@ export function ResultScreen({ result }) {
             count: leftOutCount,
           })}
         />
-        <CountTiles newCount={addedCount} knownCount={knownCount} errorCount={errors.length} />
+        <CountTiles
+          newCount={addedCount}
+          knownCount={knownCount}
+          errorCount={errors.length}
+          skippedCount={skippedRows.length}
+        />
         <OtherChanges result={result} />
         {skippedRows.length > 0 && (
           <FreeLimitCard title={t('rosterImport.limit.skipped', { count: skippedRows.length })} />
