@@ -1,15 +1,25 @@
 const { test: baseTest, expect } = require('@playwright/test');
 
-/** Playwright's `test`, which also fails on any console error, console warning or uncaught error. */
+async function runWithCleanConsole(page, runTest) {
+  const problems = [];
+  page.on('pageerror', (error) => problems.push(error.message));
+  page.on('console', (message) => {
+    if (['error', 'warning'].includes(message.type())) problems.push(message.text());
+  });
+  await runTest(page);
+  expect(problems).toEqual([]);
+}
+
+/**
+ * Playwright's `test`, which also fails on any console error, console warning or uncaught error.
+ * The fixture `secondPage` shares no storage with `page`, like a second device.
+ */
 const test = baseTest.extend({
-  async page({ page }, runTest) {
-    const problems = [];
-    page.on('pageerror', (error) => problems.push(error.message));
-    page.on('console', (message) => {
-      if (['error', 'warning'].includes(message.type())) problems.push(message.text());
-    });
-    await runTest(page);
-    expect(problems).toEqual([]);
+  page: ({ page }, runTest) => runWithCleanConsole(page, runTest),
+  async secondPage({ browser }, runTest) {
+    const context = await browser.newContext();
+    await runWithCleanConsole(await context.newPage(), runTest);
+    await context.close();
   },
 });
 
