@@ -12,8 +12,8 @@ export function useEraseRegister() {
     // A query still running would fail on the closed database.
     await queryClient.cancelQueries();
     const { isSuccess } = await erase();
-    const key = isSuccess ? 'settings.erase.done' : 'settings.erase.failed';
+    const toast = isSuccess ? null : { key: 'settings.erase.failed', isError: true };
     // A failed erase may have closed the database, so it needs the restart too.
-    await restartApp({ nextRoute, toast: { key, isError: !isSuccess } });
+    await restartApp({ nextRoute, toast });
   };
 }
