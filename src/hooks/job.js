@@ -29,14 +29,19 @@ export function useJob(service, { isErrorHandled, ...options } = {}) {
   useEffect(() => cancelJob, []);
 
   async function runJob(input) {
-    let paintedAtMs = Date.now();
+    let nextPaintAtMs = Date.now() + PAINT_INTERVAL_MS;
+
+    async function paintProgress(nextFraction) {
+      nextPaintAtMs = Infinity;
+      setFraction(nextFraction);
+      await yieldToEventLoop();
+      // Counted from the end of the paint, so that a slow one cannot starve the job.
+      nextPaintAtMs = Date.now() + PAINT_INTERVAL_MS;
+    }
 
     function onProgress(nextFraction) {
       if (isCancelledRef.current) throw new AppError(JOB_CANCELLED_ERROR, 'the job was cancelled');
-      if (Date.now() - paintedAtMs < PAINT_INTERVAL_MS) return undefined;
-      paintedAtMs = Date.now();
-      setFraction(nextFraction);
-      return yieldToEventLoop();
+      return Date.now() >= nextPaintAtMs ? paintProgress(nextFraction) : undefined;
     }
 
     isCancelledRef.current = false;
