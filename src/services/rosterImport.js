@@ -34,10 +34,23 @@ async function resolveLabels(context, transaction, members) {
   const groupNames = members.flatMap((member) => member.groups);
   const categoryIds = await resolveLabelIds(context, transaction, ensureCategories, categoryNames);
   const groupIds = await resolveLabelIds(context, transaction, ensureGroups, groupNames);
-  return members.map(({ category, groups, emergencyContacts, ...fields }) => ({
-    ...fields,
-    categoryId: categoryIds.get(category) ?? null,
-    groupIds: groups.map((name) => groupIds.get(name)),
+  return members.map((member) => ({
+    id: member.id,
+    firstName: member.firstName,
+    lastName: member.lastName,
+    birthDate: member.birthDate,
+    sex: member.sex,
+    licenceNo: member.licenceNo,
+    phone: member.phone,
+    email: member.email,
+    address: member.address,
+    notes: member.notes,
+    medicalAlert: member.medicalAlert,
+    archived: member.archived,
+    createdAt: member.createdAt,
+    updatedAt: member.updatedAt,
+    categoryId: categoryIds.get(member.category) ?? null,
+    groupIds: member.groups.map((name) => groupIds.get(name)),
   }));
 }
 
