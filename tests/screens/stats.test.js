@@ -1,13 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { insertRows } from '../../src/db/rows';
 import { createHistoryFixture, readSharedReport, seedHistory } from '../support/attendanceHistory';
 import { advanceTime, pickDateTime, pressControl, renderApp } from '../support/renderApp';
 import { createTestContext, generateNames } from '../support/testRegister';
 
 // The test renderer gives views no native tag, which useScrollOffset requires.
-jest.mock('react-native-reanimated/src/platformFunctions/findNodeHandle', () => ({
-  findNodeHandle: () => 1,
-}));
+ScrollView.prototype.getScrollableNode.mockReturnValue(1);
 
 const HISTORY = { 'Inès Aubert': 'PPPL', 'Malo Bernard': 'PAAA' };
 
@@ -74,7 +73,7 @@ describe('Stats', () => {
     const { app, slotId } = await openStats(HISTORY, { slot: { fromDate: '2027-02-10' } });
 
     await pressControl(/1 past roll is not counted/);
-    await pressControl(/10 Feb 2027/);
+    await pressControl(/^Take the roll, .*10 Feb/);
 
     expect(app.getPathname()).toBe(`/roll/${slotId}_2027-02-10`);
   });

@@ -1,5 +1,6 @@
 import { useTranslation } from '../../hooks/translation';
 import { formatScopeDates } from '../../i18n/reportLabels';
+import { MAX_WIDTHS } from '../../theme/metrics';
 import { EmptyState } from '../ui/EmptyState';
 import { Header } from '../ui/Header';
 import { QueryState } from '../ui/QueryState';
@@ -11,7 +12,7 @@ export function FollowUpScreen({ title, scope, query, emptyMessage, children }) 
   const header = <Header title={title} subtitle={formatScopeDates(translator, scope)} />;
   const isEmpty = query.data?.length === 0;
   return (
-    <Screen header={header} isScrollable={isEmpty}>
+    <Screen header={header} isScrollable={isEmpty} maxWidth={MAX_WIDTHS.form}>
       {isEmpty ? (
         <EmptyState
           icon="checkmark-done"
