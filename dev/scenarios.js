@@ -2,6 +2,7 @@ import { FREE_MEMBER_LIMIT } from '../src/config/subscription';
 import { setPasscode } from '../src/services/passcode';
 import { eraseRegister, hasRegister, openRegister } from '../src/services/register';
 import { getPortrait } from './browser/portraits';
+import { seedClubWithPhotos } from './demo/seedClubWithPhotos';
 import { seedCrowdedClub } from './demo/seedCrowdedClub';
 import { seedDemoClub } from './demo/seedDemoClub';
 import {
@@ -30,6 +31,7 @@ const SCENARIOS = {
   lapsed: { seedRegister: seedDemoClub, isSubscribed: false },
   locked: { seedRegister: seedLockedClub, isSubscribed: true },
   recovery: { seedRegister: seedUnreadableClub, isSubscribed: true },
+  photos: { seedRegister: seedClubWithPhotos, isSubscribed: true, createPhoto: getPortrait },
   crowded: { seedRegister: seedCrowdedClub, isSubscribed: true, createPhoto: getPortrait },
   typical: { seedRegister: seedSyntheticRegister, isSubscribed: true, ...TYPICAL_REGISTER },
   large: {

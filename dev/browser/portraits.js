@@ -5,11 +5,11 @@ const BACKGROUNDS = ['#BFDBFE', '#FDE68A', '#BBF7D0', '#FBCFE8', '#DDD6FE', '#A5
 const SKIN_TONES = ['#F8D9C0', '#E8B892', '#C68B5F', '#8D5A3B'];
 const HAIR_COLOURS = ['#2B1D16', '#6B4226', '#C9933B', '#111827', '#9A3412'];
 const SHIRT_COLOURS = ['#FFFFFF', '#2563EB', '#DC2626', '#0F766E', '#334155'];
-const DISTINCT_PORTRAIT_COUNT = 40;
+const PORTRAITS_PER_HAIR_LENGTH = 20;
 
-const portraits = [];
+const portraitsByKey = {};
 
-function drawPortrait(random) {
+function drawPortrait(random, hasLongHair) {
   const canvas = Object.assign(document.createElement('canvas'), { width: SIZE, height: SIZE });
   const context = canvas.getContext('2d');
 
@@ -22,7 +22,7 @@ function drawPortrait(random) {
 
   const skin = random.pickItem(SKIN_TONES);
   const hair = random.pickItem(HAIR_COLOURS);
-  const hairLength = random.pickItem([0, 60]);
+  const hairLength = hasLongHair ? 60 : 0;
   fillEllipse(random.pickItem(BACKGROUNDS), [256, 256], [SIZE, SIZE]);
   fillEllipse(hair, [256, 195 + hairLength], [135, 120 + hairLength]);
   fillEllipse(random.pickItem(SHIRT_COLOURS), [256, 540], [200, 150]);
@@ -37,8 +37,8 @@ function drawPortrait(random) {
 }
 
 /** Returns the JPEG bytes of an invented face. Faces repeat, since drawing thousands is slow. */
-export function getPortrait(random) {
-  const index = random.getInteger(DISTINCT_PORTRAIT_COUNT);
-  portraits[index] ??= drawPortrait(random);
-  return portraits[index];
+export function getPortrait(random, { hasLongHair = false } = {}) {
+  const key = `${hasLongHair}-${random.getInteger(PORTRAITS_PER_HAIR_LENGTH)}`;
+  portraitsByKey[key] ??= drawPortrait(random, hasLongHair);
+  return portraitsByKey[key];
 }

@@ -3,10 +3,8 @@ import { updateRow } from '../../src/db/rows';
 import { listClasses } from '../../src/services/classes';
 import { getToday } from '../../src/services/clock';
 import { enrolMembers } from '../../src/services/enrolments';
-import { writePhoto } from '../../src/services/photos';
 import { getWeekday } from '../../src/utils/dates';
-import { createRandom } from './random';
-import { seedDemoClub } from './seedDemoClub';
+import { seedClubWithPhotos } from './seedClubWithPhotos';
 
 const CLASS_SIZE = 40;
 
@@ -18,16 +16,11 @@ const LONG_NAMES = {
 const LONG_ACTIVITY_NAME = 'Self-defence and conflict management for adults of any level';
 
 /** The demo club with what strains a layout: photos, the longest names and a class of 40 today. */
-export async function seedCrowdedClub(context, { createPhoto }) {
+export async function seedCrowdedClub(context, options) {
   const { database } = context;
-  const random = createRandom(40);
-  await seedDemoClub(context);
+  await seedClubWithPhotos(context, options);
 
   const members = await database.all('SELECT id, licenceNo, phone FROM members ORDER BY rowid');
-  for (const { id } of members.filter((_member, index) => index % 5 !== 3)) {
-    const photoPath = await writePhoto(context, await createPhoto(random));
-    await updateRow(database, 'members', id, { photoPath });
-  }
   const { id: memberId, ...fields } = members[2];
   await updateMember(database, memberId, { ...fields, ...LONG_NAMES });
 
