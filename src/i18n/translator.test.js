@@ -34,3 +34,10 @@ test('formats a slot as its short weekday and start time', () => {
     'Mer. 17:00',
   );
 });
+
+test.each([
+  ['2027-03-01', '1er mars 2027'],
+  ['2027-03-02', '2 mars 2027'],
+])('writes only the first day of a month as an ordinal in French: %s', (date, expectedText) => {
+  expect(createTranslator('fr').formatDate(date)).toBe(expectedText);
+});
