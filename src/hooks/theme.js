@@ -25,8 +25,10 @@ export function createStyleHook(buildStyles) {
 }
 
 export function useLayout() {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   return {
+    // Large text leaves as little room as a small phone does.
+    isNarrow: width / fontScale < BREAKPOINTS.narrowWidth,
     hasRail: width >= BREAKPOINTS.railWidth,
     isSplit: width >= BREAKPOINTS.splitWidth,
     isCompact: height < BREAKPOINTS.compactHeight,

@@ -166,3 +166,11 @@ describe('categories and groups', () => {
     expect(await screen.findByText('No groups yet')).toBeOnTheScreen();
   });
 });
+
+test('gives the last name its own line after a long first name', async () => {
+  const { context } = await createClassFixture({ names: [`${'Marie'.repeat(12)} Aubert`] });
+
+  await renderApp(context, '/members');
+
+  expect(await screen.findByText('Aubert')).toHaveProp('numberOfLines', 1);
+});

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
+import { DeleteRow } from '../../../src/components/form/DeleteRow';
 import { HolidayForm } from '../../../src/components/holidays/HolidayForm';
-import { IconButton } from '../../../src/components/ui/IconButton';
 import { QueryScreen } from '../../../src/components/ui/QueryState';
 import { useCloseWithToast } from '../../../src/hooks/closeWithToast';
 import { useConfirmation } from '../../../src/hooks/feedback';
@@ -36,14 +36,9 @@ function HolidayEditor({ holiday: { id: holidayId, ...holiday } }) {
       title={t('calendar.holidays.edit')}
       form={form}
       onSave={(values) => updateHoliday({ holidayId, ...values })}
-      actions={
-        <IconButton
-          icon="trash-outline"
-          label={t('calendar.holidays.delete')}
-          onPress={confirmDeletion}
-        />
-      }
-    />
+    >
+      <DeleteRow label={t('calendar.holidays.delete')} onPress={confirmDeletion} />
+    </HolidayForm>
   );
 }
 

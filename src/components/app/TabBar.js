@@ -60,6 +60,6 @@ const useStyles = createStyleHook(({ colours }) => ({
   rail: { borderRightWidth: 1 },
   tab: { alignItems: 'center', justifyContent: 'center', gap: 2 },
   barTab: { flex: 1, minHeight: 56 },
-  railTab: { width: 88, minHeight: 68 },
+  railTab: { width: 88, height: 68, flexShrink: 1 },
   label: { fontSize: 11, letterSpacing: -0.2 },
 }));

@@ -7,8 +7,8 @@ import { TextField } from '../form/TextField';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 
-/** `form` is a form on holidaySchema. */
-export function HolidayForm({ form, ...screenProps }) {
+/** `form` is a form on holidaySchema. `children` go under it. */
+export function HolidayForm({ form, children, ...screenProps }) {
   const { t } = useTranslation();
   const closeWithToast = useCloseWithToast('calendar.holidays.saved');
 
@@ -36,6 +36,7 @@ export function HolidayForm({ form, ...screenProps }) {
         </FieldRow>
       </Card>
       <Notice message={t('calendar.holidays.notice')} />
+      {children}
     </FormScreen>
   );
 }

@@ -1,12 +1,14 @@
 import { useFinishRoll } from '../../hooks/finishRoll';
 import { useCloseScreen } from '../../hooks/navigation';
 import { useReinstateSession } from '../../hooks/sessions';
+import { useLayout } from '../../hooks/theme';
 import { useTranslation } from '../../hooks/translation';
 import { Button } from '../ui/Button';
 import { Columns } from '../ui/Columns';
 
 export function RollFooter({ roll, mode, markActions, onEdit }) {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const closeScreen = useCloseScreen();
   const finishRoll = useFinishRoll(roll, markActions);
   const reinstateSession = useReinstateSession();
@@ -36,7 +38,7 @@ export function RollFooter({ roll, mode, markActions, onEdit }) {
   }[mode];
 
   return (
-    <Columns minWidth={130}>
+    <Columns minWidth={isNarrow ? undefined : 130}>
       <Button variant="secondary" {...secondaryAction} />
       <Button {...primaryAction} />
     </Columns>

@@ -15,6 +15,7 @@ import { SessionNote } from './SessionNote';
 
 const MIN_SEARCHABLE_MEMBER_COUNT = 16;
 const MIN_TILE_WIDTH = 176;
+const MIN_ROW_WIDTH = 280;
 const ITEM_MARGIN = 4;
 
 const NOTICE_BY_MODE = {
@@ -34,11 +35,11 @@ function filterMembers(members, query) {
 /** A tablet gets a grid of tiles, a phone in landscape two columns of rows, and others one. */
 function useRollLayout() {
   const { hasRail, isCompact } = useLayout();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const [listWidth, setListWidth] = useState(0);
   const isGrid = hasRail && !isCompact;
   const tileColumnCount = Math.max(2, Math.floor(listWidth / (MIN_TILE_WIDTH * fontScale)));
-  const rowColumnCount = isCompact ? 2 : 1;
+  const rowColumnCount = isCompact && width >= 2 * MIN_ROW_WIDTH * fontScale ? 2 : 1;
   return {
     isGrid,
     columnCount: isGrid ? tileColumnCount : rowColumnCount,
@@ -107,11 +108,13 @@ export function RollList({
         ListHeaderComponent={header || null}
         ListFooterComponent={footer}
         ListEmptyComponent={
-          query ? (
-            <NoMatchState onClear={() => setQuery('')} />
-          ) : (
-            <EmptyRoster session={session} isEditable={isEditable} />
-          )
+          <View style={styles.block}>
+            {query ? (
+              <NoMatchState onClear={() => setQuery('')} />
+            ) : (
+              <EmptyRoster session={session} isEditable={isEditable} />
+            )}
+          </View>
         }
         renderItem={({ item }) => (
           <View style={styles.item}>

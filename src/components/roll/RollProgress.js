@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { MARKED_STATUSES } from '../../config/attendance';
 import { useCountsByStatus } from '../../hooks/marks';
+import { useLayout } from '../../hooks/theme';
 import { useTranslation } from '../../hooks/translation';
 import { STATUS_APPEARANCE } from '../../theme/statusAppearance';
 import { calculateAttendanceRate } from '../../utils/attendanceRate';
@@ -10,6 +11,7 @@ import { Text } from '../ui/Text';
 
 export function RollProgress({ sessionKey, memberCount }) {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const countsByStatus = useCountsByStatus(sessionKey);
   const { attendedCount } = calculateAttendanceRate(countsByStatus);
   const segments = MARKED_STATUSES.map((status) => ({
@@ -25,8 +27,15 @@ export function RollProgress({ sessionKey, memberCount }) {
     <View style={styles.container}>
       <ProgressBar label={t('roll.progress')} segments={segments} total={memberCount} />
       <View style={styles.counts}>
-        <Text variant="caption" colour="secondary" numberOfLines={1} style={styles.summary}>
-          <Text variant="link">{t('roll.here', { count: attendedCount })}</Text> · {remainder}
+        <Text
+          variant="caption"
+          colour="secondary"
+          numberOfLines={isNarrow ? 2 : 1}
+          style={styles.summary}
+        >
+          <Text variant="link">{t('roll.here', { count: attendedCount })}</Text>
+          {isNarrow ? '\n' : ' · '}
+          {remainder}
         </Text>
         <View style={styles.badges}>
           {segments
@@ -40,6 +49,7 @@ export function RollProgress({ sessionKey, memberCount }) {
                 accent={accent}
                 icon={icon}
                 label={value}
+                style={styles.badge}
               />
             ))}
         </View>
@@ -50,8 +60,9 @@ export function RollProgress({ sessionKey, memberCount }) {
 
 const styles = StyleSheet.create({
   container: { gap: 8 },
-  // One line of fixed height, so that rows never move under the finger as counts appear.
+  // The height is fixed, so that rows never move under the finger as counts appear.
   counts: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: 24 },
   summary: { flex: 1 },
-  badges: { flexDirection: 'row', gap: 4 },
+  badges: { flexDirection: 'row', gap: 3 },
+  badge: { gap: 2, paddingHorizontal: 5 },
 });

@@ -1,11 +1,11 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/theme';
 import { useTranslation } from '../../hooks/translation';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 
 const GOOD_PERCENTAGE = 80;
 const FAIR_PERCENTAGE = 60;
-const NARROW_WINDOW_WIDTH = 380;
 
 function getRateAccent(percentage) {
   if (percentage >= GOOD_PERCENTAGE) return 'green';
@@ -15,7 +15,7 @@ function getRateAccent(percentage) {
 /** A rate as a figure, after a decorative bar. A null `percentage` shows a dash. */
 export function RateBar({ percentage }) {
   const { formatPercentage } = useTranslation();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const { isNarrow } = useLayout();
   const segments = [{ accent: getRateAccent(percentage), value: percentage ?? 0 }];
   return (
     <View style={isNarrow ? styles.stacked : styles.inline}>

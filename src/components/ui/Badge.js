@@ -4,10 +4,13 @@ import { RADII } from '../../theme/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function Badge({ label, icon, accent = 'slate', ...props }) {
+export function Badge({ label, icon, accent = 'slate', style, ...props }) {
   const { background, border } = useTheme().accents[accent];
   return (
-    <View style={[styles.badge, { backgroundColor: background, borderColor: border }]} {...props}>
+    <View
+      style={[styles.badge, { backgroundColor: background, borderColor: border }, style]}
+      {...props}
+    >
       {icon && <Icon name={icon} size={13} colour={accent} />}
       <Text variant="label" colour={accent} numberOfLines={2} style={styles.label}>
         {label}

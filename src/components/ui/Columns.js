@@ -1,12 +1,13 @@
 import { Children } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useFontScale } from './LimitedFontScale';
 
 /**
  * Shares a row between its children, and wraps when they do not fit. With `minWidth`, which grows
  * with the text size, columns are equal; without it each starts from its content's width.
  */
 export function Columns({ minWidth, gap = 12, children }) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const flexBasis = minWidth ? minWidth * fontScale : 'auto';
   return (
     <View style={[styles.row, { gap }]}>

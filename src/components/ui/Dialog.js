@@ -2,15 +2,34 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useHardwareBack } from '../../hooks/navigation';
-import { createStyleHook } from '../../hooks/theme';
+import { createStyleHook, useLayout } from '../../hooks/theme';
 import { BACKDROP_OPACITY, MAX_WIDTHS, SCREEN_MARGIN } from '../../theme/metrics';
 import { Button } from './Button';
+import { Columns } from './Columns';
 import { IconSquare } from './IconSquare';
+import { LimitedFontScale } from './LimitedFontScale';
 import { Text } from './Text';
+
+/** Stays in view under a long message. A phone in landscape has the buttons side by side. */
+function DialogActions({ actions, onAnswer }) {
+  const styles = useStyles();
+  const { isCompact } = useLayout();
+  const buttons = actions.map(({ label, value, variant = 'secondary' }) => (
+    <Button key={label} label={label} variant={variant} onPress={() => onAnswer(value)} />
+  ));
+  return (
+    <LimitedFontScale>
+      <View style={styles.actions}>
+        {isCompact ? <Columns gap={8}>{buttons}</Columns> : buttons}
+      </View>
+    </LimitedFontScale>
+  );
+}
 
 /** Drawn by OverlayHost. Screens open one with useDialog or useConfirmation. */
 export function Dialog({ title, message, icon, accent, actions, onAnswer }) {
   const styles = useStyles();
+  const { isCompact } = useLayout();
   const dismissDialog = () => onAnswer(null);
   useHardwareBack(dismissDialog);
 
@@ -27,7 +46,7 @@ export function Dialog({ title, message, icon, accent, actions, onAnswer }) {
           aria-modal
           aria-label={title}
           onAccessibilityEscape={dismissDialog}
-          style={styles.dialog}
+          style={[styles.dialog, isCompact && styles.wideDialog]}
         >
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             {icon && <IconSquare icon={icon} accent={accent} size={44} />}
@@ -35,17 +54,8 @@ export function Dialog({ title, message, icon, accent, actions, onAnswer }) {
               {title}
             </Text>
             {message ? <Text colour="secondary">{message}</Text> : null}
-            <View style={styles.actions}>
-              {actions.map(({ label, value, variant = 'secondary' }) => (
-                <Button
-                  key={label}
-                  label={label}
-                  variant={variant}
-                  onPress={() => onAnswer(value)}
-                />
-              ))}
-            </View>
           </ScrollView>
+          <DialogActions actions={actions} onAnswer={onAnswer} />
         </View>
       </SafeAreaView>
     </View>
@@ -64,6 +74,7 @@ const useStyles = createStyleHook(({ colours }) => ({
     borderColor: colours.border,
     backgroundColor: colours.surface,
   },
-  content: { padding: 20, gap: 10 },
-  actions: { gap: 8, marginTop: 8 },
+  wideDialog: { maxWidth: MAX_WIDTHS.form },
+  content: { padding: 20, paddingBottom: 6, gap: 10 },
+  actions: { padding: 20, paddingTop: 12, gap: 8 },
 }));

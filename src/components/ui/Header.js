@@ -8,8 +8,8 @@ import { IconButton } from './IconButton';
 import { IconSquare } from './IconSquare';
 import { Text } from './Text';
 
-// The header does not scroll, so its text grows less than the content's.
-const MAX_FONT_SCALE = 1.4;
+// On a small window a longer title takes a smaller size, to stay on one line where it can.
+const SHORT_TITLE_LENGTH = 16;
 
 function CloseButton({ isModal, onClose }) {
   const { t } = useTranslation();
@@ -29,7 +29,8 @@ function CloseButton({ isModal, onClose }) {
  * `children` go under the title, or beside it on a phone in landscape.
  */
 export function Header({ title, subtitle, icon, accent, isModal, onClose, actions, children }) {
-  const { isCompact } = useLayout();
+  const { isCompact, isNarrow } = useLayout();
+  const isTitleReduced = (isCompact || isNarrow) && title?.length > SHORT_TITLE_LENGTH;
   return (
     <View style={[styles.header, isCompact && styles.compactHeader]}>
       <View style={[styles.titleRow, isCompact && styles.half]}>
@@ -40,22 +41,12 @@ export function Header({ title, subtitle, icon, accent, isModal, onClose, action
         )}
         <View style={styles.titles}>
           {title ? (
-            <Text
-              variant="title"
-              role="heading"
-              numberOfLines={2}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
+            <Text variant={isTitleReduced ? 'heading' : 'title'} role="heading" numberOfLines={2}>
               {title}
             </Text>
           ) : null}
           {subtitle ? (
-            <Text
-              variant="caption"
-              colour="secondary"
-              numberOfLines={2}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
+            <Text variant="caption" colour="secondary" numberOfLines={2}>
               {subtitle}
             </Text>
           ) : null}

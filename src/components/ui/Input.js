@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 import { createStyleHook, useTheme } from '../../hooks/theme';
 import { HEIGHTS, RADII } from '../../theme/metrics';
 import { TEXT_VARIANTS } from '../../theme/typography';
+import { useMaxFontScale } from './LimitedFontScale';
 
 /** A styled text input. Inside a Sheet, pass BottomSheetTextInput as `component`. */
 export function Input({
@@ -15,12 +16,14 @@ export function Input({
 }) {
   const styles = useInputStyles();
   const { colours } = useTheme();
+  const maxFontScale = useMaxFontScale();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Component
       aria-label={label}
       aria-invalid={hasError}
       autoComplete="off"
+      maxFontSizeMultiplier={maxFontScale}
       placeholderTextColor={colours.placeholder}
       onFocus={() => setIsFocused(true)}
       onBlur={(event) => {

@@ -1,8 +1,13 @@
+import { isValidElement } from 'react';
 import { View } from 'react-native';
 import { createStyleHook } from '../../hooks/theme';
 import { Icon } from './Icon';
 import { IconSquare } from './IconSquare';
+import { useFontScale } from './LimitedFontScale';
 import { Text } from './Text';
+
+// The room that a long word needs at the default text size.
+const MIN_TITLE_WIDTH = 104;
 import { Touchable } from './Touchable';
 
 /**
@@ -25,13 +30,14 @@ export function ListRow({
   ...props
 }) {
   const styles = useStyles();
+  const titleWidth = { flexBasis: MIN_TITLE_WIDTH * useFontScale() };
   const Container = props.onPress ? Touchable : View;
   return (
     <Container style={[styles.row, isHighlighted && styles.highlighted]} {...props}>
       {icon ? <IconSquare icon={icon} accent={accent} size={34} /> : leading}
       <View style={styles.content}>
-        <View style={styles.titles}>
-          <Text weight={titleWeight}>{title}</Text>
+        <View style={[styles.titles, titleWidth]}>
+          {isValidElement(title) ? title : <Text weight={titleWeight}>{title}</Text>}
           {subtitle ? (
             <Text variant="caption" colour="secondary">
               {subtitle}
@@ -69,5 +75,5 @@ const useStyles = createStyleHook(({ accents }) => ({
     columnGap: 8,
     rowGap: 4,
   },
-  titles: { flexGrow: 1, flexBasis: '50%' },
+  titles: { flexGrow: 1, maxWidth: '100%' },
 }));

@@ -13,7 +13,7 @@ export function VirtualList(props) {
   return (
     <FlashList
       keyExtractor={getItemId}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={props.data.length > 0 ? styles.content : styles.emptyContent}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       {...props}
@@ -36,4 +36,8 @@ export function RowList({ items, renderRow, ...listProps }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: SCREEN_MARGIN } });
+const styles = StyleSheet.create({
+  content: { padding: SCREEN_MARGIN },
+  // Centres the empty state, as on a screen that is not a list.
+  emptyContent: { flexGrow: 1, padding: SCREEN_MARGIN },
+});

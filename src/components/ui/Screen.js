@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, useLayout } from '../../hooks/theme';
 import { MAX_WIDTHS, SCREEN_MARGIN } from '../../theme/metrics';
+import { LimitedFontScale } from './LimitedFontScale';
 import { ScrollBody } from './ScrollBody';
 
 /**
@@ -30,7 +31,9 @@ export function Screen({
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {header && (
         <View style={[styles.header, sideInsets, { paddingTop: insets.top }]}>
-          <View style={barContent}>{header}</View>
+          <View style={barContent}>
+            <LimitedFontScale>{header}</LimitedFontScale>
+          </View>
         </View>
       )}
       <View style={[styles.body, sideInsets, bodyInsets]}>
@@ -42,7 +45,9 @@ export function Screen({
       </View>
       {footer && (
         <View style={[styles.footer, sideInsets, { paddingBottom: insets.bottom }]}>
-          <View style={barContent}>{footer}</View>
+          <View style={barContent}>
+            <LimitedFontScale>{footer}</LimitedFontScale>
+          </View>
         </View>
       )}
     </KeyboardAvoidingView>

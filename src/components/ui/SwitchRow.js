@@ -15,7 +15,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }) {
       aria-checked={isOn}
       hasChevron={false}
       onPress={() => onChange(!isOn)}
-      trailing={
+      control={
         <View style={[styles.track, isOn && styles.activeTrack]}>
           <Animated.View style={[styles.thumb, transition, isOn && styles.activeThumb]} />
         </View>

@@ -6,8 +6,8 @@ import { formatFullName, joinDetails } from '../../../utils/text';
 import { Avatar } from '../../ui/Avatar';
 import { Badge } from '../../ui/Badge';
 import { Text } from '../../ui/Text';
+import { LONG_NAME_LENGTH } from '../MemberName';
 
-const LONG_NAME_LENGTH = 32;
 // The profile lists every group.
 const MAX_GROUP_BADGES = 3;
 

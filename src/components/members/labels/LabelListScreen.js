@@ -3,6 +3,7 @@ import { useConfirmation } from '../../../hooks/feedback';
 import { useDeleteLabel, useLabels, useReorderCategories } from '../../../hooks/labels';
 import { useTranslation } from '../../../hooks/translation';
 import { MAX_WIDTHS } from '../../../theme/metrics';
+import { DeleteRow } from '../../form/DeleteRow';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
@@ -52,11 +53,6 @@ export function LabelListScreen({ kind }) {
   // Null while the sheet is closed; `{}` for a new label.
   const [sheet, setSheet] = useState(null);
   const labels = labelsQuery.data ?? [];
-  const newButtonProps = {
-    icon: 'add',
-    label: t(`members.labels.${kind}.new`),
-    onPress: () => setSheet({}),
-  };
 
   async function confirmAndDelete({ id, name, memberCount }) {
     setSheet(null);
@@ -79,24 +75,20 @@ export function LabelListScreen({ kind }) {
     );
   }
 
-  const header = (
-    <Header
-      title={t(`members.labels.${kind}.title`)}
-      actions={<IconButton isPrimary {...newButtonProps} />}
-    />
+  const header = <Header title={t(`members.labels.${kind}.title`)} />;
+  const footer = (
+    <Button icon="add" label={t(`members.labels.${kind}.new`)} onPress={() => setSheet({})} />
   );
   const emptyState = (
     <EmptyState
       {...LABEL_APPEARANCE[kind]}
       title={t(`members.labels.${kind}.emptyTitle`)}
       message={t(`members.labels.${kind}.emptyMessage`)}
-    >
-      <Button {...newButtonProps} />
-    </EmptyState>
+    />
   );
 
   return (
-    <Screen header={header} isScrollable={false} maxWidth={MAX_WIDTHS.form}>
+    <Screen header={header} footer={footer} isScrollable={false} maxWidth={MAX_WIDTHS.form}>
       <QueryState query={labelsQuery} hasMargin>
         {() => <RowList items={labels} renderRow={renderLabel} ListEmptyComponent={emptyState} />}
       </QueryState>
@@ -108,9 +100,7 @@ export function LabelListScreen({ kind }) {
           onClose={() => setSheet(null)}
         >
           {sheet.label && (
-            <Button
-              variant="secondary"
-              icon="trash-outline"
+            <DeleteRow
               label={t(`members.labels.${kind}.delete`)}
               onPress={() => confirmAndDelete(sheet.label)}
             />

@@ -3,9 +3,8 @@ import { useConfirmation, useSuccessToast } from '../../../hooks/feedback';
 import { useCloseScreen } from '../../../hooks/navigation';
 import { useTranslation } from '../../../hooks/translation';
 import { formatFullName } from '../../../utils/text';
+import { DeleteRow } from '../../form/DeleteRow';
 import { FormScreen } from '../../form/FormScreen';
-import { ListRow } from '../../ui/ListRow';
-import { RowGroup } from '../../ui/RowGroup';
 
 /**
  * The form of an exemption, emergency contact or observation of `member`. With a stored `record` it
@@ -52,17 +51,7 @@ export function RecordFormScreen({ textKey, member, record, form, onSave, onDele
       onSaved={finishSaving}
     >
       {children}
-      {record && (
-        <RowGroup>
-          <ListRow
-            icon="trash"
-            accent="red"
-            title={t(`${textKey}.delete`)}
-            hasChevron={false}
-            onPress={confirmAndDelete}
-          />
-        </RowGroup>
-      )}
+      {record && <DeleteRow label={t(`${textKey}.delete`)} onPress={confirmAndDelete} />}
     </FormScreen>
   );
 }
