@@ -1,4 +1,6 @@
 import '@expo/metro-runtime';
+// Before expo-router, which reads the address at import and would write the parameters back.
+import { urlParameters } from './browser/urlParameters';
 import { registerRootComponent } from 'expo';
 import { getItem, setItem } from 'expo-secure-store';
 import { Suspense, use } from 'react';
@@ -6,22 +8,20 @@ import { Platform } from 'react-native';
 import { App } from '../src/App';
 import { createDevicePlatform } from '../src/platform/createDevicePlatform';
 import { createBrowserAdapters } from './browser/createBrowserAdapters';
-import { consumeUrlParameter } from './browser/urlParameters';
 import { createPersistentBilling } from './persistentBilling';
 import { loadScenario } from './scenarios';
 
 async function createDevPlatform() {
   const isBrowser = Platform.OS === 'web';
-  const readParameter = (name) => (isBrowser ? consumeUrlParameter(name) : null);
   const platform = {
     ...createDevicePlatform(),
     ...(isBrowser && createBrowserAdapters()),
     billing: createPersistentBilling({
       storage: isBrowser ? localStorage : { getItem, setItem },
-      mode: readParameter('billing') ?? 'succeed',
+      mode: urlParameters.billing ?? 'succeed',
     }),
   };
-  await loadScenario(platform, readParameter('scenario'));
+  await loadScenario(platform, urlParameters.scenario);
   return platform;
 }
 

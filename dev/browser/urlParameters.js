@@ -1,8 +1,16 @@
+import { Platform } from 'react-native';
+
 /** Reads a URL parameter and removes it from the address, so that a reload does not repeat it. */
-export function consumeUrlParameter(name) {
+function consumeUrlParameter(name) {
+  if (Platform.OS !== 'web') return null;
   const url = new URL(window.location.href);
   const value = url.searchParams.get(name);
   url.searchParams.delete(name);
   window.history.replaceState(null, '', url);
   return value;
 }
+
+export const urlParameters = {
+  billing: consumeUrlParameter('billing'),
+  scenario: consumeUrlParameter('scenario'),
+};
