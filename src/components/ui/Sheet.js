@@ -73,10 +73,15 @@ export function Sheet({ onClose, isDraggable = true, ...contentProps }) {
   useHardwareBack(onClose);
 
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current.present();
+    modal.present();
     dispatch(registerSheet());
-    return () => dispatch(unregisterSheet());
+    return () => {
+      // Unmounting alone leaves a sheet on screen if its opening animation has not started.
+      modal.dismiss();
+      dispatch(unregisterSheet());
+    };
   }, [dispatch]);
 
   // Unmounting also ends in onDismiss, by which time the owner may have opened another sheet.
