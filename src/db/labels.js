@@ -1,3 +1,5 @@
+import { compareNames } from '../utils/text';
+
 // A label is a category or a group. `memberCount` includes archived members.
 
 export function selectCategories(database) {
@@ -7,11 +9,12 @@ export function selectCategories(database) {
   );
 }
 
-export function selectGroups(database) {
-  return database.all(
+export async function selectGroups(database) {
+  const groups = await database.all(
     `SELECT *, (SELECT count(*) FROM memberGroups WHERE groupId = groups.id) AS memberCount
-     FROM groups ORDER BY normalizedName`,
+     FROM groups`,
   );
+  return groups.sort((first, second) => compareNames(first.name, second.name));
 }
 
 export function selectMemberGroups(database, memberId) {

@@ -4,7 +4,8 @@ import { countMembersByActivity, selectEnrolledMemberIds } from '../db/enrolment
 import { updateRow } from '../db/rows';
 import { AppError } from '../utils/AppError';
 import { groupBy } from '../utils/collections';
-import { compareNames, readClasses } from './classes';
+import { compareNames } from '../utils/text';
+import { readClasses } from './classes';
 import { getToday } from './clock';
 import { activityChangeSchema } from './schemas/classes';
 

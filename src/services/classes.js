@@ -3,7 +3,7 @@ import { selectClassMembers } from '../db/enrolments';
 import { insertRows } from '../db/rows';
 import { AppError } from '../utils/AppError';
 import { addDays } from '../utils/dates';
-import { compareText, normalizeSearchText } from '../utils/text';
+import { compareNames, compareText } from '../utils/text';
 import { getToday } from './clock';
 import { getScheduleOnDate, listScheduleChanges, pickSchedule } from './schedules';
 import { classSchema } from './schemas/classes';
@@ -31,10 +31,6 @@ function toClass(slot, today) {
     isUpcoming: date > today,
     defaultEnrolmentDate: slot.hasFinishedRoll ? today : slot.fromDate,
   };
-}
-
-export function compareNames(first, second) {
-  return compareText(normalizeSearchText(first), normalizeSearchText(second));
 }
 
 function compareClasses(first, second) {

@@ -1,7 +1,7 @@
 import { insertPreset, selectPresets, updatePresetReport } from '../db/reportPresets';
 import { deleteRow, updateRow } from '../db/rows';
 import { AppError } from '../utils/AppError';
-import { compareText, normalizeSearchText } from '../utils/text';
+import { compareNames, normalizeSearchText } from '../utils/text';
 import { presetNameSchema, reportSchema } from './schemas/report';
 
 export const PRESET_NAME_ERROR = 'stats.errors.presetNameTaken';
@@ -19,7 +19,7 @@ async function parseUniqueName(transaction, { presetId, name }) {
 
 export async function listPresets({ database }) {
   return (await selectPresets(database)).sort((first, second) =>
-    compareText(normalizeSearchText(first.name), normalizeSearchText(second.name)),
+    compareNames(first.name, second.name),
   );
 }
 

@@ -1,5 +1,6 @@
 // Letters that Unicode does not decompose into a base letter and an accent.
 const ASCII_BY_LETTER = { æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ð: 'd', ß: 'ss', ı: 'i' };
+const SORT_DIGIT_COUNT = 10;
 
 /** Lowercases `text`, drops accents and apostrophes, and reduces hyphens and spacing to a space. */
 export function normalizeSearchText(text) {
@@ -22,6 +23,17 @@ export function compareText(first, second) {
   return Number(first > second) - Number(first < second);
 }
 
+function toNameSortKey(name) {
+  return normalizeSearchText(name).replace(/\d+/g, (digits) =>
+    digits.padStart(SORT_DIGIT_COUNT, '0'),
+  );
+}
+
+/** Orders names ignoring case and accents, and their numbers by value: U8 comes before U10. */
+export function compareNames(first, second) {
+  return compareText(toNameSortKey(first), toNameSortKey(second));
+}
+
 export function formatFullName({ firstName, lastName }) {
   return `${firstName} ${lastName}`;
 }
@@ -37,4 +49,14 @@ export function getInitial(name) {
 
 export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Reads a search `query` as `{ firstName, lastName }`. One with a digit holds no name. */
+export function parseSearchedName(query) {
+  if (/\d/.test(query)) return {};
+  const [firstName, ...otherWords] = query
+    .replace(/[^\s-]+/g, capitalizeText)
+    .trim()
+    .split(/\s+/);
+  return { firstName, lastName: otherWords.join(' ') };
 }
