@@ -1,4 +1,5 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { useDateChangeInvalidation } from '../src/hooks/clock';
 import { usePasscodeOffer } from '../src/hooks/passcode';
 import { useRestartRedirect } from '../src/hooks/startup';
 import { useEntitlementCheck } from '../src/hooks/subscription';
@@ -12,6 +13,7 @@ export default function RootLayout() {
   useRestartRedirect();
   usePasscodeOffer();
   useEntitlementCheck();
+  useDateChangeInvalidation();
 
   // No route may use a native modal presentation, which would draw above the lock.
   return (

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { toDateString, toTimeString } from '../utils/dates';
 import { usePlatform } from './services';
@@ -42,4 +43,16 @@ export function useToday() {
 
 export function useCurrentTime() {
   return useClockValue(toTimeString);
+}
+
+/** Invalidates every query when the date changes, since headcounts and schedules depend on it. */
+export function useDateChangeInvalidation() {
+  const queryClient = useQueryClient();
+  const today = useToday();
+  const previousDateRef = useRef(today);
+
+  useEffect(() => {
+    if (today !== previousDateRef.current) queryClient.invalidateQueries();
+    previousDateRef.current = today;
+  }, [queryClient, today]);
 }

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { listClasses } from '../../src/services/classes';
 import { finishRoll } from '../../src/services/rolls';
 import { saveSessionNote } from '../../src/services/sessions';
-import { pickDateTime, pressControl, renderApp, typeText } from '../support/renderApp';
+import { advanceTime, pickDateTime, pressControl, renderApp, typeText } from '../support/renderApp';
 import { TODAY } from '../support/testPlatform';
-import { createTestContext } from '../support/testRegister';
+import { createClassFixture, createTestContext } from '../support/testRegister';
 import {
   createSeasonFixture,
   LAST_WEEK,
@@ -108,4 +108,15 @@ describe('the class screen', () => {
 
     expect(await listSessionDates(fixture.context)).toEqual(expectedDates);
   });
+});
+
+test('shows a class as ended at the midnight after its last day', async () => {
+  const { context } = await createClassFixture({ slot: { toDate: TODAY } });
+  await renderApp(context, '/classes');
+  await screen.findByText('3 enrolled');
+
+  context.platform.clock.setNow('2027-03-11T00:00');
+  await advanceTime(60_000);
+
+  expect(await screen.findByText('Ended')).toBeOnTheScreen();
 });
