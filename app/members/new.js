@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { FormScreen } from '../../src/components/form/FormScreen';
 import { MemberFields } from '../../src/components/members/form/MemberFields';
 import { toMemberFormValues, useCreateMember, useMemberForm } from '../../src/hooks/memberForm';
@@ -5,7 +6,8 @@ import { useTranslation } from '../../src/hooks/translation';
 
 export default function NewMemberRoute() {
   const { t } = useTranslation();
-  const form = useMemberForm({});
+  const { firstName, lastName } = useLocalSearchParams();
+  const form = useMemberForm({ firstName, lastName });
   const createMember = useCreateMember();
 
   // Members entered one after another usually share their category and groups.

@@ -90,3 +90,14 @@ test('selects a member created from the picker', async () => {
 
   expect(await screen.findByRole('checkbox', { name: 'Maya Nguyen' })).toBeChecked();
 });
+
+test('creates a member from a search without a match, and lists them first', async () => {
+  await openPicker();
+
+  await typeText('Name, phone or licence number', 'maya nguyen');
+  await pressControl('Add a member');
+  await pressControl('Save');
+
+  await screen.findByRole('checkbox', { name: 'Zoé Perrin' });
+  expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName('Maya Nguyen');
+});

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMembers } from '../../hooks/members';
 import { NO_PICKER_FILTERS } from '../../hooks/memberSelection';
 import { useTranslation } from '../../hooks/translation';
-import { formatFullName } from '../../utils/text';
+import { formatFullName, parseSearchedName } from '../../utils/text';
 import { MemberName } from '../members/MemberName';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
@@ -18,8 +17,6 @@ import { Screen } from '../ui/Screen';
 import { SearchField } from '../ui/SearchField';
 import { Section } from '../ui/Section';
 import { PickerFilters } from './PickerFilters';
-
-const openMemberForm = () => router.navigate('/members/new');
 
 function pinMembers(members, pinnedIds) {
   const pinnedIdSet = new Set(pinnedIds);
@@ -59,7 +56,7 @@ function MemberChoice({ member, selection, lockedLabel }) {
   );
 }
 
-function NoMembersState({ onImport }) {
+function NoMembersState({ onCreate, onImport }) {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -68,7 +65,7 @@ function NoMembersState({ onImport }) {
       title={t('classes.picker.empty.title')}
       message={t('classes.picker.empty.message')}
     >
-      <Button icon="add" label={t('classes.picker.empty.action')} onPress={openMemberForm} />
+      <Button icon="add" label={t('classes.picker.empty.action')} onPress={onCreate} />
       {onImport && (
         <Button variant="secondary" label={t('classes.picker.import')} onPress={onImport} />
       )}
@@ -90,9 +87,11 @@ export function MemberPickerScreen({
   ...headerProps
 }) {
   const { t } = useTranslation();
-  const [filters, setFilters] = useState(NO_PICKER_FILTERS);
+  const { filters, setFilters, createdIds } = selection;
   const membersQuery = useMembers(filters);
   const isFiltered = Object.values(filters).some(Boolean);
+  const openMemberForm = () =>
+    router.navigate({ pathname: '/members/new', params: parseSearchedName(filters.query) });
 
   const actions = (
     <>
@@ -112,9 +111,11 @@ export function MemberPickerScreen({
     </Header>
   );
   const emptyState = isFiltered ? (
-    <NoMatchState onClear={() => setFilters(NO_PICKER_FILTERS)} />
+    <NoMatchState onClear={() => setFilters(NO_PICKER_FILTERS)}>
+      <Button icon="add" label={t('classes.picker.empty.action')} onPress={openMemberForm} />
+    </NoMatchState>
   ) : (
-    <NoMembersState onImport={onImport} />
+    <NoMembersState onCreate={openMemberForm} onImport={onImport} />
   );
 
   // A search hides `children`, so that its results stay above the keyboard.
@@ -131,7 +132,7 @@ export function MemberPickerScreen({
       <QueryState query={membersQuery} hasMargin>
         {(members) => (
           <RowList
-            items={pinMembers(members, pinnedIds)}
+            items={pinMembers(pinMembers(members, pinnedIds), createdIds)}
             ListHeaderComponent={renderListHeader(members)}
             ListEmptyComponent={emptyState}
             renderRow={(member) => (

@@ -21,7 +21,8 @@ export function EmptyState({ icon, accent, title, message, children }) {
   );
 }
 
-export function NoMatchState({ onClear }) {
+/** `children` are further buttons. */
+export function NoMatchState({ onClear, children }) {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -30,6 +31,7 @@ export function NoMatchState({ onClear }) {
       title={t('common.noMatch.title')}
       message={t('common.noMatch.message')}
     >
+      {children}
       <Button variant="secondary" label={t('common.actions.clearFilters')} onPress={onClear} />
     </EmptyState>
   );
