@@ -55,6 +55,7 @@ function LoadedRoll({ roll }) {
           member={sheetMember}
           isEditable={isEditable}
           onMark={markActions.setMark}
+          onEdit={() => setIsCorrecting(true)}
           onClose={() => setSheetMemberId(null)}
         />
       )}
