@@ -1,4 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { shallowEqual, useSelector, useStore } from 'react-redux';
 import { saveMarks } from '../services/rolls';
@@ -95,17 +96,28 @@ function createMarkActions({ sessionKey, store, runSaveMarks, platform }) {
 /** Returns stable actions that update the screen first, then store the marks or revert them. */
 export function useMarkActions(sessionKey) {
   const store = useStore();
+  const queryClient = useQueryClient();
   const platform = usePlatform();
   const runSaveMarks = useServiceMutation(saveMarks, {
     shouldRefetch: false,
     fallbackErrorKey: 'roll.errors.markNotSaved',
   });
 
-  // Undo covers one visit: marks may change elsewhere before the next one.
-  useEffect(() => () => store.dispatch(clearUndoStack({ sessionKey })), [store, sessionKey]);
-
-  return useMemo(
+  const actions = useMemo(
     () => createMarkActions({ sessionKey, store, runSaveMarks, platform }),
     [sessionKey, store, runSaveMarks, platform],
   );
+
+  useEffect(() => {
+    async function leaveRoll() {
+      // Undo covers one visit: marks may change elsewhere before the next one.
+      store.dispatch(clearUndoStack({ sessionKey }));
+      // A write can settle after the previous screen has regained the focus.
+      await actions.waitForWrites();
+      await queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+    }
+    return leaveRoll;
+  }, [actions, queryClient, store, sessionKey]);
+
+  return actions;
 }

@@ -119,6 +119,17 @@ describe('marking', () => {
     expect(await screen.findByText('In progress')).toBeOnTheScreen();
   });
 
+  test('updates Today when a mark is stored after leaving the roll', async () => {
+    const { context } = await createClassFixture();
+    await renderApp(context);
+    await pressControl('Take the roll');
+
+    fireEvent.press(await screen.findByLabelText('Inès Aubert, Unmarked'));
+    fireEvent.press(screen.getByLabelText('Back'));
+
+    expect(await screen.findByText('In progress')).toBeOnTheScreen();
+  });
+
   test('filters a long roster by name, ignoring accents', async () => {
     await openNewRoll({ names: ['Léa Étienne', ...generateNames(20)] });
 
