@@ -26,18 +26,16 @@ async function loadKeyRecord({ keyStore, sqlite, crypto }) {
   if (databaseNames.length > 0) {
     throw new AppError(KEY_MISSING_ERROR, `the key store has no key for ${databaseNames}`);
   }
-  const keyRecord = await createKeyRecord(crypto, DATABASE_NAME);
+  // A directory that cannot be read also lists as empty, so a stored key is never replaced.
+  const keyRecord = storedRecord ?? (await createKeyRecord(crypto, DATABASE_NAME));
   await writeKeyRecord(keyStore, keyRecord);
   return keyRecord;
 }
 
 /** Deletes the database that a restore replaced, or that an interrupted restore left behind. */
-async function deleteUnusedDatabases({ sqlite, keyStore }, keyRecord) {
+async function deleteUnusedDatabases({ sqlite }, keyRecord) {
   const unusedNames = (await sqlite.listDatabaseNames()).filter((name) => name !== keyRecord.name);
-  if (unusedNames.length === 0) return;
   for (const name of unusedNames) await sqlite.deleteDatabase(name);
-  // On a full disk, Android's key store keeps a write in memory only and reports no error.
-  await writeKeyRecord(keyStore, keyRecord);
 }
 
 /**
@@ -51,6 +49,9 @@ export async function openRegister(platform) {
 
   // A failed cleanup runs again at the next launch and must not keep the register closed.
   await deleteUnusedDatabases(platform, keyRecord).catch(platform.logError);
+  // On a full disk, Android's key store keeps a write in memory only and reports no error. That
+  // may have happened during a restore, or during a first launch that failed and is being retried.
+  await writeKeyRecord(platform.keyStore, keyRecord).catch(platform.logError);
   await recoverPendingPhoto(context).catch(platform.logError);
   await platform.files.deleteTemporaryFiles().catch(platform.logError);
   await deleteOrphanPhotos(context).catch(platform.logError);
