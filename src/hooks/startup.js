@@ -46,11 +46,12 @@ export function useRuntime(platform) {
   const restartApp = useCallback(
     async ({ nextRoute, toast } = {}) => {
       await runtime.queryClient.cancelQueries();
-      await runtime.context.database?.close();
+      // After a restore or an erase, a write to this database would be lost, so the restart goes on.
+      await runtime.context.database?.close().catch(platform.logError);
       setRuntime(null);
       setLastRestart({ nextRoute, toast });
     },
-    [runtime],
+    [platform, runtime],
   );
 
   return { runtime, restartApp, lastRestart };

@@ -48,6 +48,19 @@ test.each([
   expect(await screen.findByText('Judo U12')).toBeOnTheScreen();
 });
 
+test('switches to the restored register when the replaced one fails to close', async () => {
+  const context = await createSampleContext();
+  const file = await createBackupBytes(context);
+  const openSpy = jest.spyOn(context.platform.sqlite, 'openDatabase');
+  await renderApp(context, '/settings/restore');
+  const connection = await openSpy.mock.results[0].value;
+  connection.close = jest.fn().mockRejectedValue(new Error('disk I/O error'));
+
+  await submitRestore(context.platform, file);
+
+  expect(await screen.findByText('Backup restored')).toBeOnTheScreen();
+});
+
 test('erases an unreadable register after a typed confirmation', async () => {
   const context = await createSampleContext();
   await deleteKey(context);
