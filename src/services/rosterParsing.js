@@ -1,7 +1,7 @@
 import { detectDateOrder, readBirthDate } from '../csv/roster/birthDates';
 import { createCellReader } from '../csv/roster/cells';
 import { hasNameFields } from '../csv/roster/columnMapping';
-import { createRosterError } from '../csv/roster/limits';
+import { createRosterError, MAX_ROW_COUNT } from '../csv/roster/limits';
 import { createMemberReader } from '../csv/roster/memberReader';
 import { detectNameStyle, splitFullName, splitMarkedName } from '../csv/roster/names';
 import { createRowInspector } from '../csv/roster/rowDefects';
@@ -87,6 +87,10 @@ function validateRows(table, styles, today) {
 }
 
 function findTableError({ columns, rows }) {
+  if (rows.length > MAX_ROW_COUNT) {
+    const message = `rowCount must be at most ${MAX_ROW_COUNT}, received ${rows.length}`;
+    return createRosterError('tooManyRows', message, { params: { limit: MAX_ROW_COUNT } });
+  }
   if (!hasNameFields(columns)) {
     return createRosterError('noNameColumn', 'no column maps to fullName, or to both name parts');
   }

@@ -3,7 +3,8 @@ import { AppError } from '../../utils/AppError';
 const MEGABYTE = 1024 * 1024;
 const MAX_FILE_MEGABYTES = 10;
 const MAX_UNZIPPED_MEGABYTES = 50;
-const MAX_ROW_COUNT = 20_000;
+const MAX_WORKBOOK_CELL_COUNT = 4_000_000;
+export const MAX_ROW_COUNT = 20_000;
 export const MAX_COLUMN_COUNT = 500;
 
 /** More than any field accepts, so a cell cut to this length is still rejected as too long. */
@@ -39,10 +40,10 @@ export const assertUnzippedSize = createLimitAssertion({
   shownLimit: MAX_UNZIPPED_MEGABYTES,
 });
 
-export const assertRowCount = createLimitAssertion({
-  reason: 'tooManyRows',
-  parameterName: 'rowCount',
-  maximum: MAX_ROW_COUNT,
+export const assertCellCount = createLimitAssertion({
+  reason: 'tooManyCells',
+  parameterName: 'cellCount',
+  maximum: MAX_WORKBOOK_CELL_COUNT,
 });
 
 export const assertLineCount = createLimitAssertion({

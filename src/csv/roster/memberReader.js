@@ -53,7 +53,7 @@ export function createMemberReader({ columns, rows }, { nameStyle, dateStyle }) 
   function readContact(cells, contactNumber, lastName) {
     const getField = (part) => formatContactField(contactNumber, part);
     const phoneField = readPhoneField(cells, getField('Phone'));
-    if (!phoneField) return null;
+    if (!phoneField?.phone) return null;
     const { phone, label, column } = phoneField;
     const impliedRelation = RELATION_ROLES.includes(column.role) ? column.roleLabel : '';
     return {

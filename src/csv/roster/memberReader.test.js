@@ -89,3 +89,9 @@ test('reads a lone "Contact number" as the member\'s', () => {
     emergencyContacts: [],
   });
 });
+
+test('imports a member whose parent has an unfilled phone mask, without the contact', () => {
+  expect(parseColumn('Parent phone', ['(   )    -']).members).toMatchObject([
+    { emergencyContacts: [] },
+  ]);
+});

@@ -1,6 +1,11 @@
-import { createWorkbook, createZip, readRosterFixture } from '../../../tests/support/rosters';
+import {
+  createWorkbook,
+  createZip,
+  parseLines,
+  readRosterFixture,
+} from '../../../tests/support/rosters';
 import { readFileSheets, readTextSheets } from './sheets';
-import { findRosterSheetIndex, findTable } from './table';
+import { findRosterSheetIndex } from './table';
 
 // fflate's Node build would otherwise inflate in a worker thread, which Hermes cannot do.
 jest.mock('worker_threads', () => ({}));
@@ -78,15 +83,23 @@ describe('refusals', () => {
     );
   });
 
-  const findTableOfLength = (rowCount) =>
-    findTable(readTextSheets(`Nom;Prénom${'\nRoux;Adam'.repeat(rowCount)}`)[0]);
+  const parseTableOfLength = (rowCount) =>
+    parseLines(['Nom;Prénom', ...Array(rowCount).fill('Roux;Adam')]);
 
   test('accepts 20,000 rows', () => {
-    expect(findTableOfLength(20_000).rows).toHaveLength(20_000);
+    expect(parseTableOfLength(20_000).entries).toHaveLength(20_000);
   });
 
-  test.each([20_001, 100_000])('refuses %i rows', (rowCount) => {
-    expect(() => findTableOfLength(rowCount)).toThrow(matchError('tooManyRows', { limit: 20_000 }));
+  test('reports 20,001 rows as a table error, which the preview can show', () => {
+    expect(parseTableOfLength(20_001).tableError).toEqual(
+      matchError('tooManyRows', { limit: 20_000 }),
+    );
+  });
+
+  test('refuses 100,000 rows while reading', () => {
+    expect(() => readTextSheets('Roux;Adam\n'.repeat(100_000))).toThrow(
+      matchError('tooManyRows', { limit: 20_000 }),
+    );
   });
 
   test('refuses a workbook with a value on its millionth row', async () => {

@@ -2,7 +2,6 @@ import { inferFields, inferValueField } from './columnInference';
 import { hasNameFields, mapHeadingsToFields } from './columnMapping';
 import { createColumns, listSamples } from './columns';
 import { HEADER_SEARCH_ROW_COUNT, scoreHeaderRow } from './headings';
-import { assertRowCount } from './limits';
 import { findBest } from './scoring';
 
 const countFilledCells = (row) => row.cells.filter(Boolean).length;
@@ -37,7 +36,6 @@ export function findTable(sheet, { hasHeader, fieldByColumnIndex = {} } = {}) {
   const header = recognizedHeader ?? (isFirstRowHeader ? sheet.rows[0] : null);
   const headerLine = header?.line ?? 0;
   const rows = sheet.rows.filter((row) => row.line > headerLine);
-  assertRowCount(rows.length);
 
   const columns = createColumns(header, rows);
   const fields = recognizedHeader ? mapHeadingsToFields(columns) : inferFields(columns);

@@ -1,15 +1,8 @@
 import { strFromU8, unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 import { AppError } from '../../utils/AppError';
-import {
-  assertColumnCount,
-  assertLineCount,
-  assertUnzippedSize,
-  createRosterError,
-} from './limits';
-
-const EXCEL_MAX_ROW_NUMBER = 1_048_576;
-const REFERENCE_PATTERN = /\sr="([A-Z]*)(\d+)"[^<>]{0,300}>/g;
+import { assertCellCount, assertUnzippedSize, createRosterError } from './limits';
+import { countGridCells } from './sheetExtent';
 
 function unzipXmlEntries(bytes) {
   // A filter that refuses every entry reads the sizes without decompressing anything.
@@ -30,25 +23,11 @@ function assertIsWorkbook(entries) {
   throw createRosterError(reason, 'the archive has no xl/workbook.xml');
 }
 
-function parseColumnNumber(letters) {
-  return [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
-}
-
-// read-excel-file allocates the whole grid up to the last value, however sparse the sheet is.
-function assertSheetExtent(sheetXml) {
-  for (const [tag, columnLetters, rowDigits] of sheetXml.matchAll(REFERENCE_PATTERN)) {
-    const rowNumber = Number(rowDigits);
-    if (rowNumber > EXCEL_MAX_ROW_NUMBER) {
-      throw new RangeError(
-        `rowNumber must be at most ${EXCEL_MAX_ROW_NUMBER}, received ${rowNumber}`,
-      );
-    }
-    const isCellWithValue = columnLetters !== '' && !tag.endsWith('/>');
-    if (isCellWithValue) {
-      assertLineCount(rowNumber);
-      assertColumnCount(parseColumnNumber(columnLetters));
-    }
-  }
+function countWorkbookCells(entries) {
+  return Object.values(entries)
+    .map((content) => strFromU8(content))
+    .filter((xml) => xml.includes('sheetData'))
+    .reduce((cellCount, sheetXml) => cellCount + countGridCells(sheetXml), 0);
 }
 
 function formatCell(value) {
@@ -60,9 +39,7 @@ function formatCell(value) {
 async function readGrids(bytes) {
   const entries = unzipXmlEntries(bytes);
   assertIsWorkbook(entries);
-  for (const [name, content] of Object.entries(entries)) {
-    if (name.startsWith('xl/worksheets/')) assertSheetExtent(strFromU8(content));
-  }
+  assertCellCount(countWorkbookCells(entries));
   // read-excel-file inflates large entries in a Worker, which Hermes lacks, so it gets stored ones.
   const sheets = await readExcelFile(zipSync(entries, { level: 0 }));
   return sheets.map(({ sheet, data }) => ({
