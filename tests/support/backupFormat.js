@@ -60,14 +60,19 @@ export function encryptPlaintext(header, password, plaintext) {
   return Buffer.concat([header, ...chunks]);
 }
 
-/** Returns a correctly encrypted copy of `file` that holds `editRecords(records)`. */
-export function rewriteRecords(file, password, editRecords) {
-  const parts = editRecords(decryptRecords(file, password)).flatMap((record) => {
+export function joinRecords(records) {
+  const parts = records.flatMap((record) => {
     const lengthPrefix = Buffer.alloc(4);
     lengthPrefix.writeUInt32BE(record.length);
     return [lengthPrefix, record];
   });
-  return encryptPlaintext(splitChunks(file).header, password, Buffer.concat(parts));
+  return Buffer.concat(parts);
+}
+
+/** Returns a correctly encrypted copy of `file` that holds `editRecords(records)`. */
+export function rewriteRecords(file, password, editRecords) {
+  const plaintext = joinRecords(editRecords(decryptRecords(file, password)));
+  return encryptPlaintext(splitChunks(file).header, password, plaintext);
 }
 
 /** Decodes `file` into the contents that readContents returns for a register. */
