@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMark } from '../../hooks/marks';
-import { useTheme } from '../../hooks/theme';
+import { useLayout, useTheme } from '../../hooks/theme';
 import { useTranslation } from '../../hooks/translation';
 import { RADII } from '../../theme/metrics';
 import { STATUS_APPEARANCE } from '../../theme/statusAppearance';
@@ -34,6 +34,7 @@ function StatusChoice({ status, onPress }) {
 /** The reason field and every status. `onChoose` receives `{ status, reason }`. */
 export function StatusChoices({ session, member, onChoose }) {
   const { t } = useTranslation();
+  const { isCompact } = useLayout();
   const mark = useMark(session.key, member.id);
   const [reason, setReason] = useState(mark.reason ?? '');
   const enteredReason = reason.trim() || null;
@@ -43,17 +44,18 @@ export function StatusChoices({ session, member, onChoose }) {
   // A finished roll stores the preset, since it no longer computes one.
   const clearedStatus =
     session.status === 'done' && member.exemption?.scope === 'full' ? 'exempt' : 'unmarked';
+  const reasonChoices = STATUSES_WITH_REASON.map((status) => (
+    <StatusChoice
+      key={status}
+      status={status}
+      onPress={() => onChoose({ status, reason: enteredReason })}
+    />
+  ));
 
   return (
     <>
       <ReasonField value={reason} onChange={setReason} />
-      {STATUSES_WITH_REASON.map((status) => (
-        <StatusChoice
-          key={status}
-          status={status}
-          onPress={() => onChoose({ status, reason: enteredReason })}
-        />
-      ))}
+      {isCompact ? <Columns gap={6}>{reasonChoices}</Columns> : reasonChoices}
       <Columns gap={6}>
         <Button
           variant="secondary"
@@ -85,5 +87,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
     borderWidth: 1,
   },
-  choiceLabel: { flex: 1 },
+  choiceLabel: { flexShrink: 1 },
 });

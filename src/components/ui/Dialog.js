@@ -5,26 +5,10 @@ import { useHardwareBack } from '../../hooks/navigation';
 import { createStyleHook, useLayout } from '../../hooks/theme';
 import { BACKDROP_OPACITY, MAX_WIDTHS, SCREEN_MARGIN } from '../../theme/metrics';
 import { Button } from './Button';
-import { Columns } from './Columns';
+import { ButtonStack } from './ButtonStack';
 import { IconSquare } from './IconSquare';
 import { LimitedFontScale } from './LimitedFontScale';
 import { Text } from './Text';
-
-/** Stays in view under a long message. A phone in landscape has the buttons side by side. */
-function DialogActions({ actions, onAnswer }) {
-  const styles = useStyles();
-  const { isCompact } = useLayout();
-  const buttons = actions.map(({ label, value, variant = 'secondary' }) => (
-    <Button key={label} label={label} variant={variant} onPress={() => onAnswer(value)} />
-  ));
-  return (
-    <LimitedFontScale>
-      <View style={styles.actions}>
-        {isCompact ? <Columns gap={8}>{buttons}</Columns> : buttons}
-      </View>
-    </LimitedFontScale>
-  );
-}
 
 /** Drawn by OverlayHost. Screens open one with useDialog or useConfirmation. */
 export function Dialog({ title, message, icon, accent, actions, onAnswer }) {
@@ -55,7 +39,18 @@ export function Dialog({ title, message, icon, accent, actions, onAnswer }) {
             </Text>
             {message ? <Text colour="secondary">{message}</Text> : null}
           </ScrollView>
-          <DialogActions actions={actions} onAnswer={onAnswer} />
+          <LimitedFontScale>
+            <ButtonStack style={styles.actions}>
+              {actions.map(({ label, value, variant = 'secondary' }) => (
+                <Button
+                  key={label}
+                  label={label}
+                  variant={variant}
+                  onPress={() => onAnswer(value)}
+                />
+              ))}
+            </ButtonStack>
+          </LimitedFontScale>
         </View>
       </SafeAreaView>
     </View>
@@ -76,5 +71,5 @@ const useStyles = createStyleHook(({ colours }) => ({
   },
   wideDialog: { maxWidth: MAX_WIDTHS.form },
   content: { padding: 20, paddingBottom: 6, gap: 10 },
-  actions: { padding: 20, paddingTop: 12, gap: 8 },
+  actions: { padding: 20, paddingTop: 12 },
 }));

@@ -1,22 +1,29 @@
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/theme';
 import { useTranslation } from '../../hooks/translation';
 import { MAX_WIDTHS } from '../../theme/metrics';
 import { Button } from './Button';
+import { ButtonStack } from './ButtonStack';
 import { IconSquare } from './IconSquare';
 import { Text } from './Text';
 
 /** An icon square, a title and one sentence. `children` are the buttons for the next action. */
 export function EmptyState({ icon, accent, title, message, children }) {
+  const { isCompact } = useLayout();
   return (
-    <View style={styles.container}>
-      <IconSquare icon={icon} accent={accent} size={64} />
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <IconSquare icon={icon} accent={accent} size={isCompact ? 44 : 64} />
       <Text variant="title" role="heading" align="center">
         {title}
       </Text>
       <Text colour="secondary" align="center">
         {message}
       </Text>
-      {children && <View style={styles.actions}>{children}</View>}
+      {children && (
+        <ButtonStack style={[styles.actions, isCompact && styles.compactActions]}>
+          {children}
+        </ButtonStack>
+      )}
     </View>
   );
 }
@@ -48,5 +55,7 @@ const styles = StyleSheet.create({
     maxWidth: MAX_WIDTHS.dialog,
     paddingVertical: 24,
   },
-  actions: { alignSelf: 'stretch', gap: 10, marginTop: 16 },
+  compactContainer: { gap: 6, maxWidth: MAX_WIDTHS.form, paddingVertical: 0 },
+  actions: { alignSelf: 'stretch', marginTop: 16 },
+  compactActions: { marginTop: 6 },
 });

@@ -24,46 +24,70 @@ function CloseButton({ isModal, onClose }) {
   );
 }
 
-/**
- * A tab's header starts with its `icon` square; any other starts with Back, or Close if `isModal`.
- * `children` go under the title, or beside it on a phone in landscape.
- */
-export function Header({ title, subtitle, icon, accent, isModal, onClose, actions, children }) {
+function Titles({ title, subtitle }) {
   const { isCompact, isNarrow } = useLayout();
   const isTitleReduced = (isCompact || isNarrow) && title?.length > SHORT_TITLE_LENGTH;
+  const lineCount = isCompact ? 1 : 2;
   return (
-    <View style={[styles.header, isCompact && styles.compactHeader]}>
-      <View style={[styles.titleRow, isCompact && styles.half]}>
-        {icon ? (
-          <IconSquare icon={icon} accent={accent} size={40} />
-        ) : (
-          <CloseButton isModal={isModal} onClose={onClose} />
-        )}
-        <View style={styles.titles}>
-          {title ? (
-            <Text variant={isTitleReduced ? 'heading' : 'title'} role="heading" numberOfLines={2}>
-              {title}
-            </Text>
-          ) : null}
-          {subtitle ? (
-            <Text variant="caption" colour="secondary" numberOfLines={2}>
-              {subtitle}
-            </Text>
-          ) : null}
-        </View>
-        <View style={styles.actions}>{actions}</View>
-      </View>
-      {children && <View style={[styles.content, isCompact && styles.half]}>{children}</View>}
+    <View style={styles.flexible}>
+      {title ? (
+        <Text
+          variant={isTitleReduced ? 'heading' : 'title'}
+          role="heading"
+          numberOfLines={lineCount}
+        >
+          {title}
+        </Text>
+      ) : null}
+      {subtitle ? (
+        <Text variant="caption" colour="secondary" numberOfLines={lineCount}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+/**
+ * A tab's header starts with its `icon` square; any other starts with Back, or Close if `isModal`.
+ * `children` go under the title, or between it and the `actions` on a phone in landscape.
+ */
+export function Header({ title, subtitle, icon, accent, isModal, onClose, actions, children }) {
+  const { isCompact } = useLayout();
+  // The keys keep both mounted when a rotation swaps them.
+  const actionsView = actions && (
+    <View key="actions" style={styles.actions}>
+      {actions}
+    </View>
+  );
+  const contentView = children && (
+    <View key="content" style={[styles.content, isCompact ? styles.flexible : styles.fullWidth]}>
+      {children}
+    </View>
+  );
+  return (
+    <View style={styles.header}>
+      {icon ? (
+        <IconSquare icon={icon} accent={accent} size={40} />
+      ) : (
+        <CloseButton isModal={isModal} onClose={onClose} />
+      )}
+      <Titles title={title} subtitle={subtitle} />
+      {isCompact ? [contentView, actionsView] : [actionsView, contentView]}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 10 },
-  compactHeader: { flexDirection: 'row', alignItems: 'center', gap: 24 },
-  half: { flex: 1 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: HEIGHTS.touchTarget },
-  titles: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    rowGap: 10,
+  },
+  flexible: { flex: 1, justifyContent: 'center', minHeight: HEIGHTS.touchTarget },
+  fullWidth: { width: '100%' },
   actions: { flexDirection: 'row', gap: 6 },
   content: { gap: 6 },
 });

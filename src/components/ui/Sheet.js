@@ -9,6 +9,7 @@ import { useTranslation } from '../../hooks/translation';
 import { registerSheet, unregisterSheet } from '../../store/overlaySlice';
 import {
   BACKDROP_OPACITY,
+  HEIGHTS,
   MAX_WIDTHS,
   RADII,
   SCREEN_MARGIN,
@@ -18,11 +19,13 @@ import { Text } from './Text';
 
 const ANIMATION = { duration: TRANSITION_MS };
 
-function Backdrop(props) {
+function Backdrop({ style, ...props }) {
+  const styles = useStyles();
   const { t } = useTranslation();
   return (
     <BottomSheetBackdrop
       {...props}
+      style={[style, styles.backdrop]}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={BACKDROP_OPACITY}
@@ -70,6 +73,9 @@ export function Sheet({ onClose, isDraggable = true, ...contentProps }) {
   const dispatch = useDispatch();
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const sideMargin = Math.max(0, (width - MAX_WIDTHS.form) / 2);
+  // The backdrop closes the sheet, so it keeps a full target at the sides or else at the top.
+  const topMargin = sideMargin < HEIGHTS.touchTarget ? HEIGHTS.touchTarget : SCREEN_MARGIN;
   useHardwareBack(onClose);
 
   useEffect(() => {
@@ -100,11 +106,11 @@ export function Sheet({ onClose, isDraggable = true, ...contentProps }) {
       keyboardBlurBehavior="restore"
       enableContentPanningGesture={isDraggable}
       animationConfigs={ANIMATION}
-      topInset={insets.top + SCREEN_MARGIN}
+      topInset={insets.top + topMargin}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
-      style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTHS.form) / 2) }}
+      style={{ marginHorizontal: sideMargin }}
     >
       {/* A layout effect unregisters the scroll view while its ref is still attached. */}
       <BottomSheetScrollView focusHook={useLayoutEffect} keyboardShouldPersistTaps="handled">
@@ -115,6 +121,7 @@ export function Sheet({ onClose, isDraggable = true, ...contentProps }) {
 }
 
 const useStyles = createStyleHook(({ colours }) => ({
+  backdrop: { backgroundColor: colours.backdrop },
   background: {
     pointerEvents: 'none',
     borderTopLeftRadius: 24,

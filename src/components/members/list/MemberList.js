@@ -55,7 +55,9 @@ export function MemberList({
 
   const header = (
     <>
-      {controls && <View style={styles.headerItem}>{controls}</View>}
+      {controls && (activeFilters || members.length > 0) && (
+        <View style={styles.headerItem}>{controls}</View>
+      )}
       {activeFilters && members.length > 0 && (
         <Text
           variant="caption"
