@@ -1,4 +1,5 @@
 import { TextInput } from 'react-native';
+import { preserveCoveredScreenLayout } from './coveredScreens';
 import { datePicker } from './datePicker';
 import { files, shareSheet } from './files';
 import { photoStore } from './photoStore';
@@ -15,6 +16,7 @@ export function createBrowserAdapters() {
   HTMLInputElement.prototype.getScrollableNode = function getScrollableNode() {
     return this;
   };
+  preserveCoveredScreenLayout();
 
   return {
     biometrics: { isAvailable: async () => false, hasDeviceLock: async () => false },
