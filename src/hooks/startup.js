@@ -45,10 +45,11 @@ export function useRuntime(platform) {
 
   const restartApp = useCallback(
     async ({ nextRoute, toast } = {}) => {
+      // The screens unmount first, so that none starts a query on the closed database.
+      setRuntime(null);
       await runtime.queryClient.cancelQueries();
       // After a restore or an erase, a write to this database would be lost, so the restart goes on.
       await runtime.context.database?.close().catch(platform.logError);
-      setRuntime(null);
       setLastRestart({ nextRoute, toast });
     },
     [platform, runtime],
