@@ -2,7 +2,7 @@ import { SELECTABLE_COLOURS } from '../config/colours';
 import { selectCategories, selectGroups, updateCategoryOrder } from '../db/labels';
 import { deleteRow, insertRows, updateRow } from '../db/rows';
 import { AppError } from '../utils/AppError';
-import { normalizeSearchText } from '../utils/text';
+import { compareNames, normalizeSearchText } from '../utils/text';
 import { categorySchema, groupSchema } from './schemas/labels';
 
 // A label's `kind` is category or group. Names are unique within a kind, ignoring case and accents.
@@ -69,7 +69,7 @@ async function ensureLabels({ platform }, transaction, { kind, names }) {
   const labels = await selectLabels(transaction);
   const storedCount = labels.length;
   const idsByName = new Map(labels.map((label) => [label.normalizedName, label.id]));
-  for (const name of new Set(names)) {
+  for (const name of [...new Set(names)].sort(compareNames)) {
     const normalizedName = normalizeSearchText(name);
     if (idsByName.has(normalizedName)) continue;
     const id = platform.crypto.createId();

@@ -4,6 +4,7 @@ import {
   deleteLabel,
   DUPLICATE_LABEL_ERROR,
   ensureCategories,
+  ensureGroups,
   listLabels,
   reorderCategories,
   saveLabel,
@@ -73,4 +74,17 @@ test('ensureCategories creates each missing name once', async () => {
   );
 
   expect(await listNames(context, 'category')).toEqual(['Élite', 'U12']);
+});
+
+test.each([
+  ['category', ensureCategories],
+  ['group', ensureGroups],
+])('lists each imported %s by name, with numbers by value', async (kind, ensureLabels) => {
+  const context = await createTestContext();
+
+  await context.database.transaction((transaction) =>
+    ensureLabels(context, transaction, ['U12', 'U8', 'U10']),
+  );
+
+  expect(await listNames(context, kind)).toEqual(['U8', 'U10', 'U12']);
 });
