@@ -31,8 +31,10 @@ test('closes when a status is chosen before the opening animation starts', async
   expect(screen.queryByLabelText('Reason (optional)')).toBeNull();
 });
 
-test('applies an exemption that is added from the roll', async () => {
-  await openStatusSheet(await createClassFixture(), 'Inès Aubert');
+test('adds an exemption from the date of the session', async () => {
+  const fixture = await createClassFixture();
+  fixture.context.platform.clock.setNow(`${NEXT_WEEK}T12:00`);
+  await openStatusSheet(fixture, 'Inès Aubert');
 
   await pressControl('Add an exemption');
   await pressControl('Save');

@@ -21,7 +21,7 @@ export function StatusSheetLinks({ session, member, isEditable, onClose }) {
 
   function openExemptionForm() {
     onClose();
-    router.navigate(`/members/${member.id}/exemption`);
+    router.navigate(`/members/${member.id}/exemption?startDate=${session.date}`);
   }
 
   async function enrolVisitor() {

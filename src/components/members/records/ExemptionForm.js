@@ -1,8 +1,10 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useToday } from '../../../hooks/clock';
 import { useDeleteExemption, useSaveExemption } from '../../../hooks/exemptions';
 import { useSchemaForm } from '../../../hooks/forms';
 import { useTranslation } from '../../../hooks/translation';
+import { dateSchema } from '../../../services/schemas/fields';
 import { EXEMPTION_SCOPES, exemptionSchema } from '../../../services/schemas/member';
 import { addDays, countDaysBetween } from '../../../utils/dates';
 import { DateTimeField } from '../../form/DateTimeField';
@@ -44,15 +46,16 @@ function ScopeField() {
   );
 }
 
+/** A new exemption starts on the route's `startDate` parameter, or else today. */
 export function ExemptionForm({ member, recordId }) {
   const { t } = useTranslation();
-  const today = useToday();
+  const defaultStartDate = dateSchema.catch(useToday()).parse(useLocalSearchParams().startDate);
   const saveExemption = useSaveExemption();
   const deleteExemption = useDeleteExemption();
   const exemption = member.exemptions.find(({ id }) => id === recordId);
   const form = useSchemaForm(exemptionSchema, {
-    startDate: exemption?.startDate ?? today,
-    endDate: exemption?.endDate ?? calculateEndDate(today, 1),
+    startDate: exemption?.startDate ?? defaultStartDate,
+    endDate: exemption?.endDate ?? calculateEndDate(defaultStartDate, 1),
     scope: exemption?.scope ?? 'full',
     note: exemption?.note ?? '',
   });
