@@ -69,9 +69,18 @@ export async function createHeader(crypto) {
   return parseHeader(bytes);
 }
 
-/** Normalises `password`, since keyboards differ in how they encode an accented letter. */
+// Keyboards differ in how they encode an accented letter, and iOS replaces quotes and double
+// hyphens with typographic ones, but only while the password is shown.
+function normalizePassword(password) {
+  return password
+    .replace(/[‘’‚‹›]/g, "'")
+    .replace(/[“”„]|«[\u00a0\u202f]?|[\u00a0\u202f]?»/g, '"')
+    .replace(/—/g, '--')
+    .normalize('NFKC');
+}
+
 export function deriveBackupKey({ logN, r, p, salt }, password, onProgress) {
-  return scryptAsync(password.normalize('NFKC'), salt, {
+  return scryptAsync(normalizePassword(password), salt, {
     N: 2 ** logN,
     r,
     p,

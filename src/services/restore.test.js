@@ -103,6 +103,20 @@ test('accepts the password in another Unicode normalisation form', async () => {
   expect(backup.counts.memberCount).toBe(3);
 });
 
+test.each([
+  ['l’été à Noël', "l'été à Noël"],
+  ['“judo club”', '"judo club"'],
+  ['«\u00a0judo club\u00a0»', '"judo club"'],
+  ['judo—club', 'judo--club'],
+])('accepts the iOS smart punctuation of %s typed as %s', async (password, typedPassword) => {
+  const context = await createSampleContext();
+  const file = await createBackupBytes(context, { password });
+
+  const backup = await openBackupBytes(context, file, typedPassword);
+
+  expect(backup.counts.memberCount).toBe(3);
+});
+
 test("keeps this device's settings and takes the backup's date", async () => {
   const { context: source, file } = await createRestoreFixture();
   const context = await createTestContext({ isSubscribed: false });
