@@ -1,6 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { shallowEqual, useSelector, useStore } from 'react-redux';
 import { saveMarks } from '../services/rolls';
 import {
@@ -16,6 +17,7 @@ import {
   startWrite,
 } from '../store/rollSlice';
 import { usePlatform, useServiceMutation } from './services';
+import { useTranslation } from './translation';
 
 /** Returns one member's `{ status, reason }`, with the exemption preset applied. */
 export function useMark(sessionKey, memberId) {
@@ -44,14 +46,24 @@ export function useSavedMarkCount(sessionKey) {
   return useSelector((state) => selectSavedMarkCount(state, sessionKey));
 }
 
-function createMarkActions({ sessionKey, store, runSaveMarks, platform }) {
+function createMarkActions({ sessionKey, store, runSaveMarks, platform, t }) {
   const pendingWrites = new Set();
   const selectValue = (selector) => selector(store.getState(), sessionKey);
+
+  // The marks of one action share a status.
+  function announceMarks(marks) {
+    const statusText = t(`common.status.${selectValue(selectStatuses)[marks[0].memberId]}`);
+    const countText = t('common.memberCount', { count: marks.length });
+    AccessibilityInfo.announceForAccessibility(
+      marks.length === 1 ? statusText : `${countText}, ${statusText}`,
+    );
+  }
 
   async function writeMarks(marks, undoMarks) {
     const write = { sessionKey, writeId: nanoid(), marks, undoMarks };
     store.dispatch(startWrite(write));
     platform.haptics.signalSelection().catch(platform.logError);
+    announceMarks(marks);
 
     const pendingWrite = runSaveMarks({ sessionKey, marks });
     pendingWrites.add(pendingWrite);
@@ -98,14 +110,15 @@ export function useMarkActions(sessionKey) {
   const store = useStore();
   const queryClient = useQueryClient();
   const platform = usePlatform();
+  const { t } = useTranslation();
   const runSaveMarks = useServiceMutation(saveMarks, {
     shouldRefetch: false,
     fallbackErrorKey: 'roll.errors.markNotSaved',
   });
 
   const actions = useMemo(
-    () => createMarkActions({ sessionKey, store, runSaveMarks, platform }),
-    [sessionKey, store, runSaveMarks, platform],
+    () => createMarkActions({ sessionKey, store, runSaveMarks, platform, t }),
+    [sessionKey, store, runSaveMarks, platform, t],
   );
 
   useEffect(() => {

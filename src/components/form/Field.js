@@ -1,5 +1,6 @@
 import { useContext, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/announcement';
 import { useTranslation } from '../../hooks/translation';
 import { Columns } from '../ui/Columns';
 import { ScrollToViewContext } from '../ui/ScrollBody';
@@ -14,6 +15,8 @@ export function Field({ ref, label, isRequired, hint, error, children }) {
   const viewRef = useRef(null);
   const scrollToView = useContext(ScrollToViewContext);
   useImperativeHandle(ref, () => ({ focus: () => scrollToView?.(viewRef.current) }));
+  const errorMessage = error && formatValidationMessage(error.message);
+  useAnnouncement(error && `${label}, ${errorMessage}`);
 
   return (
     <View ref={viewRef} style={styles.field}>
@@ -23,7 +26,7 @@ export function Field({ ref, label, isRequired, hint, error, children }) {
       {children}
       {error && (
         <Text variant="caption" colour="red" role="alert">
-          {formatValidationMessage(error.message)}
+          {errorMessage}
         </Text>
       )}
       {hint && !error ? (

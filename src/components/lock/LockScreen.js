@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { BackHandler } from 'react-native';
+import { useAnnouncement } from '../../hooks/announcement';
 import { useVerifyDeviceOwner } from '../../hooks/biometrics';
 import { useHardwareBack } from '../../hooks/navigation';
 import { useTranslation } from '../../hooks/translation';
@@ -16,6 +17,7 @@ export function LockScreen({ settings, onUnlock }) {
   const closeErase = () => setIsEraseOpen(false);
   // Back must not reach the screens under the lock.
   useHardwareBack(isEraseOpen ? closeErase : () => BackHandler.exitApp());
+  useAnnouncement(isOwnerRefused && t('lock.forgotten.refused'));
 
   async function openErase() {
     const { data: isOwner } = await verifyDeviceOwner();

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/announcement';
 import { useHardwareBack } from '../../hooks/navigation';
 import { createStyleHook, useLayout } from '../../hooks/theme';
 import { useTranslation } from '../../hooks/translation';
@@ -55,14 +56,8 @@ export function PasscodeScreen({
   const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
   useHardwareBack(onCancel, Boolean(onCancel));
   useDismissedKeyboard();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
-
-  useEffect(() => {
-    if (errorMessage) AccessibilityInfo.announceForAccessibility(errorMessage);
-  }, [errorMessage]);
+  useAnnouncement(title);
+  useAnnouncement(errorMessage);
 
   return (
     <SafeAreaView style={styles.screen}>

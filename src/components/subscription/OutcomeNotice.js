@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '../../hooks/announcement';
 import { useTranslation } from '../../hooks/translation';
 import { Notice } from '../ui/Notice';
 
@@ -15,10 +14,7 @@ const APPEARANCE_BY_OUTCOME = {
 /** Shows and announces the `outcome` of a store call. */
 export function OutcomeNotice({ outcome }) {
   const message = useTranslation().t(`subscription.outcomes.${outcome}`);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return <Notice message={message} {...APPEARANCE_BY_OUTCOME[outcome]} />;
 }

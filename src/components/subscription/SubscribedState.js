@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '../../hooks/announcement';
 import { useCloseScreen } from '../../hooks/navigation';
 import { useManageSubscription } from '../../hooks/subscription';
 import { useTranslation } from '../../hooks/translation';
@@ -15,10 +14,7 @@ export function SubscribedState({ reason, memberName }) {
   const message = memberName
     ? t('subscription.subscribed.messageWithName', { name: memberName })
     : t('subscription.subscribed.message');
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <EmptyState icon="checkmark" accent="green" title={title} message={message}>
