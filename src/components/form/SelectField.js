@@ -86,5 +86,6 @@ export function SelectField({ name, label, isRequired, hint, options }) {
 
 const useStyles = createStyleHook(({ colours }) => ({
   wheelItem: { color: colours.text },
-  invisible: { opacity: 0 },
+  // TalkBack skips a view whose opacity is 0.
+  invisible: { opacity: 0.01 },
 }));
