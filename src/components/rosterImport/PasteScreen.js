@@ -37,6 +37,7 @@ export function PasteScreen({ text, onChangeText, onRead, onBack }) {
       {error && <SourceErrorNotice error={error} />}
       <Input
         multiline
+        scrollEnabled
         autoFocus
         autoCorrect={false}
         autoCapitalize="words"

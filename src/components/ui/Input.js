@@ -25,6 +25,8 @@ export function Input({
       autoComplete="off"
       maxFontSizeMultiplier={maxFontScale}
       placeholderTextColor={colours.placeholder}
+      // iOS leaves a multiline input under the keyboard unless it grows instead of scrolling.
+      scrollEnabled={false}
       onFocus={() => setIsFocused(true)}
       onBlur={(event) => {
         setIsFocused(false);
