@@ -41,6 +41,15 @@ describe('validation', () => {
     });
   });
 
+  test('accepts a phone pasted with direction marks and no-break spaces', async () => {
+    const context = await createTestContext();
+    const phone = '\u202d06\u00a039\u00a098\u00a045\u00a067\u202c';
+
+    const memberId = await createMember(context, { ...JADE, phone });
+
+    expect(await readProfile({ context, memberId })).toMatchObject({ phone: '06 39 98 45 67' });
+  });
+
   test('requires the phone of an emergency contact', async () => {
     const { context, memberId } = await createMemberFixture();
 

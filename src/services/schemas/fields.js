@@ -24,6 +24,14 @@ export function createOptionalTextSchema(maxLength) {
   return makeOptional(createTextSchema(maxLength));
 }
 
+// A number copied from the phone's contacts carries invisible direction marks and no-break spaces.
+const normalizedPhoneSchema = createTextSchema(30).overwrite((text) =>
+  text
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\p{Zs}/gu, ' ')
+    .trim(),
+);
+
 export const NOTE_MAX_LENGTH = 4000;
 
 export const idSchema = z.string(REQUIRED).min(1, REQUIRED);
@@ -32,7 +40,7 @@ export const noteSchema = createOptionalTextSchema(NOTE_MAX_LENGTH);
 export const dateSchema = z.iso.date('common.validation.date');
 export const timeSchema = z.iso.time({ precision: -1, error: 'common.validation.time' });
 export const colourSchema = z.enum(SELECTABLE_COLOURS, REQUIRED);
-export const phoneSchema = createTextSchema(30).regex(
+export const phoneSchema = normalizedPhoneSchema.regex(
   /^[+ .]*\d[\d+ .]*$/,
   'common.validation.phone',
 );
