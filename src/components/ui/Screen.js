@@ -28,7 +28,12 @@ export function Screen({
   };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, which would otherwise be a gap above it.
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
       {header && (
         <View style={[styles.header, sideInsets, { paddingTop: insets.top }]}>
           <View style={barContent}>

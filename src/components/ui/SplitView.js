@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DetailPaneContext, useHardwareBack, useIsScreenFocused } from '../../hooks/navigation';
 import { createStyleHook, useLayout } from '../../hooks/theme';
 import { ConsumedInset } from './ConsumedInset';
@@ -12,15 +12,21 @@ export function SplitView({ list, detail, placeholder, onCloseDetail }) {
   const styles = useStyles();
   const { isSplit } = useLayout();
   const isListCovered = !isSplit && Boolean(detail);
-  useHardwareBack(onCloseDetail, useIsScreenFocused() && isListCovered);
+  // Independent of the layout: a handler added on rotation would precede an open sheet's or the lock's.
+  useHardwareBack(onCloseDetail, useIsScreenFocused() && Boolean(detail));
 
   return (
     <View style={styles.panes}>
-      <View style={[isSplit ? styles.listPane : styles.pane, isListCovered && styles.hidden]}>
+      {/* Under `display: none`, a FlashList measures its rows as 0 high and mounts them all. */}
+      <View
+        aria-hidden={isListCovered}
+        collapsable={false}
+        style={isSplit ? styles.listPane : styles.pane}
+      >
         <ConsumedInset edge={isSplit ? 'right' : null}>{list}</ConsumedInset>
       </View>
       {(isSplit || isListCovered) && (
-        <View style={styles.pane}>
+        <View collapsable={false} style={isSplit ? styles.pane : StyleSheet.absoluteFill}>
           <ConsumedInset edge={isSplit ? 'left' : null}>
             <DetailPaneContext value={{ onClose: onCloseDetail, isBesideList: isSplit }}>
               {detail || <Screen>{placeholder}</Screen>}
@@ -36,5 +42,4 @@ const useStyles = createStyleHook(({ colours }) => ({
   panes: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1 },
   listPane: { width: 370, borderRightWidth: 1, borderColor: colours.border },
-  hidden: { display: 'none' },
 }));
