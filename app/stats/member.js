@@ -33,20 +33,19 @@ export default function MemberFilterRoute() {
   }
 
   const header = (
-    <Header isModal title={t('stats.filters.chooseMember')}>
+    <><Header isModal title={t('stats.filters.chooseMember')}>
       <SearchField
         label={t('stats.filters.searchMember')}
         value={search.query}
         onChange={(query) => setSearch({ ...search, query })}
       />
-      <ChipRow>
+      </Header><ChipRow>
         <Chip
           label={t('stats.filters.archived')}
           isSelected={search.isArchived}
           onPress={() => setSearch({ ...search, isArchived: !search.isArchived })}
         />
-      </ChipRow>
-    </Header>
+      </ChipRow></>
   );
   const footer = filters.memberId && (
     <Button

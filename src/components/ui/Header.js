@@ -29,7 +29,7 @@ function Titles({ title, subtitle }) {
   const isTitleReduced = (isCompact || isNarrow) && title?.length > SHORT_TITLE_LENGTH;
   const lineCount = isCompact ? 1 : 2;
   return (
-    <View style={styles.flexible}>
+    <View style={styles.titles}>
       {title ? (
         <Text
           variant={isTitleReduced ? 'heading' : 'title'}
@@ -61,7 +61,7 @@ export function Header({ title, subtitle, icon, accent, isModal, onClose, action
     </View>
   );
   const contentView = children && (
-    <View key="content" style={[styles.content, isCompact ? styles.flexible : styles.fullWidth]}>
+    <View key="content" style={isCompact ? styles.compactContent : styles.content}>
       {children}
     </View>
   );
@@ -86,8 +86,8 @@ const styles = StyleSheet.create({
     columnGap: 12,
     rowGap: 10,
   },
-  flexible: { flex: 1, justifyContent: 'center', minHeight: HEIGHTS.touchTarget },
-  fullWidth: { width: '100%' },
+  titles: { flex: 1, justifyContent: 'center', minHeight: HEIGHTS.touchTarget },
   actions: { flexDirection: 'row', gap: 6 },
-  content: { gap: 6 },
+  content: { width: '100%' },
+  compactContent: { flex: 1.3, marginHorizontal: 12 },
 });

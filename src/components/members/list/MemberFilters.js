@@ -1,12 +1,13 @@
 import { useClassOptions } from '../../../hooks/classes';
 import { useCategoryOptions, useGroupOptions } from '../../../hooks/labels';
+import { useMemberQuota } from '../../../hooks/members';
 import { useTranslation } from '../../../hooks/translation';
 import { Chip, ChipRow } from '../../ui/Chip';
 import { FilterChip } from '../../ui/FilterChip';
 
 const BOOLEAN_FILTERS = ['hasValidExemption', 'hasNoContact', 'isArchived'];
 
-/** `onChange` receives only the filter that changed. */
+/** `onChange` receives only the filter that changed. An empty register has no filters. */
 export function MemberFilters({ filters, onChange }) {
   const { t } = useTranslation();
   const optionsByFilter = {
@@ -14,6 +15,7 @@ export function MemberFilters({ filters, onChange }) {
     groupId: useGroupOptions(),
     slotId: useClassOptions(),
   };
+  if (useMemberQuota().data?.memberCount === 0) return null;
   return (
     <ChipRow>
       {Object.entries(optionsByFilter).map(([name, options]) => (

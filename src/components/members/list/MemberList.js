@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useMemberQuota } from '../../../hooks/members';
 import { useTranslation } from '../../../hooks/translation';
 import { FreePlacesCard } from '../../subscription/FreePlacesCard';
@@ -37,11 +37,10 @@ function NoMembersState({ onShowArchived }) {
   );
 }
 
-/** `activeFilters` is null when nothing filters the list. `controls` scroll with it. */
+/** `activeFilters` is null when nothing filters the list. */
 export function MemberList({
   members,
   activeFilters,
-  controls,
   renderRow,
   onClearFilters,
   onShowArchived,
@@ -53,24 +52,16 @@ export function MemberList({
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [activeFilters]);
 
-  const header = (
-    <>
-      {controls && (activeFilters || members.length > 0) && (
-        <View style={styles.headerItem}>{controls}</View>
-      )}
-      {activeFilters && members.length > 0 && (
+  const header = activeFilters && members.length > 0 && (
         <Text
           variant="caption"
           weight="semibold"
           colour="secondary"
           aria-live="polite"
-          style={styles.headerItem}
+          style={styles.resultCount}
         >
           {t('members.resultCount', { count: members.length })}
-        </Text>
-      )}
-    </>
-  );
+        </Text>);
   const emptyState = activeFilters ? (
     <NoMatchState onClear={onClearFilters} />
   ) : (
@@ -82,7 +73,7 @@ export function MemberList({
       ref={listRef}
       items={members}
       renderRow={renderRow}
-      ListHeaderComponent={header}
+      ListHeaderComponent={header || null}
       ListEmptyComponent={emptyState}
       ListFooterComponent={members.length > 0 ? <FreePlacesCard /> : null}
       ListFooterComponentStyle={styles.footer}
@@ -91,6 +82,6 @@ export function MemberList({
 }
 
 const styles = StyleSheet.create({
-  headerItem: { marginBottom: 8 },
+  resultCount: { marginBottom: 8 },
   footer: { paddingTop: 12 },
 });

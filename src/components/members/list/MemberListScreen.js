@@ -1,7 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useMembers } from '../../../hooks/members';
 import { useHardwareBack, useIsScreenFocused } from '../../../hooks/navigation';
-import { useLayout } from '../../../hooks/theme';
 import { useTranslation } from '../../../hooks/translation';
 import { toggleItem } from '../../../utils/collections';
 import { QueryState } from '../../ui/QueryState';
@@ -27,7 +26,6 @@ const NO_FILTERS = {
 /** `openMemberId` is the member shown beside the list on a tablet. */
 export function MemberListScreen({ openMemberId, onOpenMember, onCloseMember }) {
   const { t } = useTranslation();
-  const { isCompact } = useLayout();
   const [filters, setFilters] = useState(NO_FILTERS);
   // Null outside selection mode. A selection outlasts a search, so several searches can build it.
   const [selectedIds, setSelectedIds] = useState(null);
@@ -54,25 +52,22 @@ export function MemberListScreen({ openMemberId, onOpenMember, onCloseMember }) 
     setFilters(newFilters);
   }
 
-  const filterChips = <MemberFilters filters={filters} onChange={changeFilters} />;
-  const headerControls = (
-    <>
+  const searchField = (
       <SearchField
         label={t('members.search')}
         value={filters.query}
         onChange={(query) => changeFilters({ query })}
       />
-      {!isCompact && filterChips}
-    </>
+      
   );
-  const header = isSelecting ? (
+  const titleBar = isSelecting ? (
     <SelectionHeader
       members={members}
       selectedIds={selectedIds}
       onChange={setSelectedIds}
       onClose={endSelection}
     >
-      {headerControls}
+      {searchField}
     </SelectionHeader>
   ) : (
     <MemberListHeader
@@ -80,9 +75,10 @@ export function MemberListScreen({ openMemberId, onOpenMember, onCloseMember }) 
       resultCount={members.length}
       onSelect={() => startSelection([])}
     >
-      {headerControls}
+      {searchField}
     </MemberListHeader>
   );
+  const header = (<>{titleBar}<MemberFilters filters={filters} onChange={changeFilters} /></>);
   const footer = isSelecting && (
     <SelectionToolbar
       memberIds={selectedIds}
@@ -108,7 +104,7 @@ export function MemberListScreen({ openMemberId, onOpenMember, onCloseMember }) 
           <MemberList
             members={members}
             activeFilters={isFiltered ? filters : null}
-            controls={isCompact && filterChips}
+            
             renderRow={renderRow}
             onClearFilters={() => changeFilters(NO_FILTERS)}
             onShowArchived={() => changeFilters({ isArchived: true })}
