@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/theme';
 import { useTranslation } from '../../hooks/translation';
 import { getInitial, joinDetails } from '../../utils/text';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
 import { IconSquare } from '../ui/IconSquare';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
@@ -42,6 +44,22 @@ function SlotRow({ slot, isSelected, onPress }) {
   );
 }
 
+/** In a narrow window it is an icon, which leaves the width to the activity's name. */
+function AddSlotButton({ activity }) {
+  const { t } = useTranslation();
+  const { isNarrow } = useLayout();
+  const buttonProps = {
+    label: t('classes.addSlot'),
+    'aria-label': `${t('classes.addSlot')}, ${activity.name}`,
+    onPress: () => router.navigate(`/activities/${activity.id}/new-slot`),
+  };
+  return isNarrow ? (
+    <IconButton icon="add" {...buttonProps} />
+  ) : (
+    <Button variant="link" style={styles.addButton} {...buttonProps} />
+  );
+}
+
 export function ActivityCard({ activity, selectedSlotId, onOpenClass, onOpenMenu }) {
   const { t } = useTranslation();
   const caption =
@@ -70,13 +88,7 @@ export function ActivityCard({ activity, selectedSlotId, onOpenClass, onOpenMenu
             </Text>
           </View>
         </Touchable>
-        <Button
-          variant="link"
-          label={t('classes.addSlot')}
-          aria-label={`${t('classes.addSlot')}, ${activity.name}`}
-          onPress={() => router.navigate(`/activities/${activity.id}/new-slot`)}
-          style={styles.addButton}
-        />
+        <AddSlotButton activity={activity} />
       </View>
       {activity.slots.map((slot) => (
         <SlotRow
@@ -106,5 +118,5 @@ const styles = StyleSheet.create({
   },
   addButton: { maxWidth: '42%' },
   name: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  shrinkable: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1, minWidth: 0 },
 });

@@ -26,7 +26,7 @@ export function CornerCell({ grid }) {
   const { t } = useTranslation();
   return (
     <View accessible style={[styles.name, styles.corner]}>
-      <Text variant="label" colour="secondary" style={styles.fill}>
+      <Text variant="label" colour="secondary">
         {t('common.memberCount', { count: grid.members.length })}
       </Text>
       <RateText countsByStatus={grid.countsByStatus} />
@@ -95,7 +95,7 @@ export const StatusCell = memo(function StatusCell({ member, session, dateLabel,
 
 const useStyles = createStyleHook(({ colours, accents }) => ({
   name: { justifyContent: 'center', paddingLeft: SCREEN_MARGIN, paddingRight: 8 },
-  corner: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  corner: { flexGrow: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   fill: { flex: 1 },
   date: { alignItems: 'center', paddingVertical: 6 },

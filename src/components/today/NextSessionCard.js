@@ -26,7 +26,9 @@ export function NextSessionCard({ session, isSelected, onOpen }) {
       <Touchable onPress={onOpen} style={styles.summary}>
         <View style={styles.row}>
           <View style={styles.titles}>
-            <Text variant="title">{session.activityName}</Text>
+            <Text variant="title" numberOfLines={3}>
+              {session.activityName}
+            </Text>
             <Text variant="caption" colour="secondary">
               {joinDetails(formatTimeRange(session), session.location)}
             </Text>
@@ -67,6 +69,6 @@ const styles = StyleSheet.create({
     rowGap: 4,
     minHeight: AVATAR_SIZE,
   },
-  titles: { flexGrow: 1, flexBasis: '50%' },
+  titles: { flexGrow: 1, maxWidth: '100%' },
   avatars: { flexDirection: 'row', gap: 2 },
 });

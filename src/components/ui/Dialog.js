@@ -34,7 +34,7 @@ export function Dialog({ title, message, icon, accent, actions, onAnswer }) {
         >
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             {icon && <IconSquare icon={icon} accent={accent} size={44} />}
-            <Text variant="title" role="heading">
+            <Text variant="title" role="heading" numberOfLines={5}>
               {title}
             </Text>
             {message ? <Text colour="secondary">{message}</Text> : null}

@@ -55,7 +55,7 @@ function SheetContent({ title, label = title, onClose, children }) {
       style={[styles.content, { paddingBottom }]}
     >
       {title ? (
-        <Text variant="heading" role="heading">
+        <Text variant="heading" role="heading" numberOfLines={3}>
           {title}
         </Text>
       ) : null}

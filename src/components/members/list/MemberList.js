@@ -38,13 +38,7 @@ function NoMembersState({ onShowArchived }) {
 }
 
 /** `activeFilters` is null when nothing filters the list. */
-export function MemberList({
-  members,
-  activeFilters,
-  renderRow,
-  onClearFilters,
-  onShowArchived,
-}) {
+export function MemberList({ members, activeFilters, renderRow, onClearFilters, onShowArchived }) {
   const { t } = useTranslation();
   const listRef = useRef(null);
 
@@ -53,15 +47,16 @@ export function MemberList({
   }, [activeFilters]);
 
   const header = activeFilters && members.length > 0 && (
-        <Text
-          variant="caption"
-          weight="semibold"
-          colour="secondary"
-          aria-live="polite"
-          style={styles.resultCount}
-        >
-          {t('members.resultCount', { count: members.length })}
-        </Text>);
+    <Text
+      variant="caption"
+      weight="semibold"
+      colour="secondary"
+      aria-live="polite"
+      style={styles.resultCount}
+    >
+      {t('members.resultCount', { count: members.length })}
+    </Text>
+  );
   const emptyState = activeFilters ? (
     <NoMatchState onClear={onClearFilters} />
   ) : (

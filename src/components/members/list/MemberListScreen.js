@@ -53,12 +53,11 @@ export function MemberListScreen({ openMemberId, onOpenMember, onCloseMember }) 
   }
 
   const searchField = (
-      <SearchField
-        label={t('members.search')}
-        value={filters.query}
-        onChange={(query) => changeFilters({ query })}
-      />
-      
+    <SearchField
+      label={t('members.search')}
+      value={filters.query}
+      onChange={(query) => changeFilters({ query })}
+    />
   );
   const titleBar = isSelecting ? (
     <SelectionHeader
@@ -78,7 +77,12 @@ export function MemberListScreen({ openMemberId, onOpenMember, onCloseMember }) 
       {searchField}
     </MemberListHeader>
   );
-  const header = (<>{titleBar}<MemberFilters filters={filters} onChange={changeFilters} /></>);
+  const header = (
+    <>
+      {titleBar}
+      <MemberFilters filters={filters} onChange={changeFilters} />
+    </>
+  );
   const footer = isSelecting && (
     <SelectionToolbar
       memberIds={selectedIds}
@@ -104,7 +108,7 @@ export function MemberListScreen({ openMemberId, onOpenMember, onCloseMember }) 
           <MemberList
             members={members}
             activeFilters={isFiltered ? filters : null}
-            
+
             renderRow={renderRow}
             onClearFilters={() => changeFilters(NO_FILTERS)}
             onShowArchived={() => changeFilters({ isArchived: true })}
