@@ -33,19 +33,22 @@ export default function MemberFilterRoute() {
   }
 
   const header = (
-    <><Header isModal title={t('stats.filters.chooseMember')}>
-      <SearchField
-        label={t('stats.filters.searchMember')}
-        value={search.query}
-        onChange={(query) => setSearch({ ...search, query })}
-      />
-      </Header><ChipRow>
+    <>
+      <Header isModal title={t('stats.filters.chooseMember')}>
+        <SearchField
+          label={t('stats.filters.searchMember')}
+          value={search.query}
+          onChange={(query) => setSearch({ ...search, query })}
+        />
+      </Header>
+      <ChipRow>
         <Chip
           label={t('stats.filters.archived')}
           isSelected={search.isArchived}
           onPress={() => setSearch({ ...search, isArchived: !search.isArchived })}
         />
-      </ChipRow></>
+      </ChipRow>
+    </>
   );
   const footer = filters.memberId && (
     <Button

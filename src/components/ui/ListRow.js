@@ -5,10 +5,10 @@ import { Icon } from './Icon';
 import { IconSquare } from './IconSquare';
 import { useFontScale } from './LimitedFontScale';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 // The room that a long word needs at the default text size.
 const MIN_TITLE_WIDTH = 104;
-import { Touchable } from './Touchable';
 
 /**
  * A row of a RowGroup or RowList: an `icon` square or any `leading` element, a title and subtitle,
