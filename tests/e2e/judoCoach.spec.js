@@ -4,7 +4,6 @@ const {
   advanceClock,
   expectFigures,
   expectText,
-  fillField,
   openTab,
   pickDateTime,
   pickFile,
