@@ -5,9 +5,9 @@ import {
   createSampleContext,
   listCachedFiles,
   readContents,
-  readSharedFile,
   restoreBytes,
 } from '../../tests/support/backups';
+import { readSharedFile } from '../../tests/support/sharedFiles';
 import { createBackup } from './backup';
 import { createMember, listMembers } from './members';
 import { setPasscode } from './passcode';

@@ -1,7 +1,8 @@
 import fs from 'node:fs';
 import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
-import { importLines, parseLines, readSharedFile } from '../../tests/support/rosters';
+import { importLines, parseLines } from '../../tests/support/rosters';
+import { readSharedFile } from '../../tests/support/sharedFiles';
 import { TODAY } from '../../tests/support/testPlatform';
 import {
   createClassFixture,
@@ -15,7 +16,7 @@ import { exportAllData } from './dataExport';
 const FILE = { fileName: 'data.zip', language: 'en' };
 
 function readEntryText(context, name) {
-  return Buffer.from(unzipSync(readSharedFile(context))[`${name}.csv`]).toString();
+  return Buffer.from(unzipSync(readSharedFile(context.platform))[`${name}.csv`]).toString();
 }
 
 function readEntryRows(context, name) {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { importLines, readSharedFile } from '../../tests/support/rosters';
+import { importLines } from '../../tests/support/rosters';
+import { readSharedFile, readSharedText } from '../../tests/support/sharedFiles';
 import { TODAY } from '../../tests/support/testPlatform';
 import { createTestContext } from '../../tests/support/testRegister';
 import { readFileSheets } from '../csv/roster/sheets';
@@ -15,7 +16,7 @@ async function exportFirstNames(filters) {
   const context = await createTestContext();
   await importLines(context, ['Name,Archived', 'Inès Aubert,', 'Léa Roux,yes', 'Tom Simon,']);
   await exportMembers(context, { ...FILE, filters });
-  const [, ...lines] = readSharedFile(context).toString().trim().split('\r\n');
+  const [, ...lines] = readSharedText(context.platform).trim().split('\r\n');
   return lines.map((line) => line.split(',')[0]);
 }
 
@@ -32,7 +33,7 @@ test('the template is the header alone', async () => {
 
   await exportTemplate(context, FILE);
 
-  expect(readSharedFile(context).toString()).toBe(
+  expect(readSharedText(context.platform)).toBe(
     '\uFEFFfirstName,lastName,birthDate,phone,email,licenceNo,category,groups,sex,address,notes,medicalAlert,archived,contact1Name,contact1Relation,contact1Phone\r\n',
   );
 });
@@ -71,7 +72,7 @@ describe('export then import', () => {
     }),
   });
 
-  /** Replaces the register's members with `entries`, namesakes included, and reads them back. */
+  /** Replaces the register's members with `entries`, duplicates included, and reads them back. */
   async function replaceMembers(context, entries) {
     await context.database.run('DELETE FROM members');
     await importRoster(context, { entries, linesAddedAsNew: entries.map(({ line }) => line) });
@@ -89,7 +90,7 @@ describe('export then import', () => {
         );
 
         await exportMembers(context, { ...FILE, language });
-        const sheets = await readFileSheets(new Uint8Array(readSharedFile(context)));
+        const sheets = await readFileSheets(new Uint8Array(readSharedFile(context.platform)));
         const { entries } = parseRoster(sheets, { today: TODAY });
 
         expect(await replaceMembers(context, entries)).toEqual(expectedMembers);

@@ -1,8 +1,5 @@
-import {
-  createFreeContext,
-  expireSubscription,
-  shiftClock,
-} from '../../tests/support/subscription';
+import { createFreeContext, expireSubscription } from '../../tests/support/subscription';
+import { advanceClock } from '../../tests/support/testPlatform';
 import {
   createClassFixture,
   createTestContext,
@@ -62,7 +59,7 @@ describe('without an answer from the store', () => {
   async function createOfflineContext(checkAgeMs) {
     const context = await createTestContext();
     await seedMembers(context, generateNames(10));
-    shiftClock(context, checkAgeMs);
+    advanceClock(context.platform, checkAgeMs);
     return context;
   }
 

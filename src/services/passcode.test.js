@@ -1,4 +1,5 @@
 import { reopenRegister } from '../../tests/support/backups';
+import { advanceClock } from '../../tests/support/testPlatform';
 import { createTestContext } from '../../tests/support/testRegister';
 import { selectSettings } from '../db/settings';
 import { getBiometricStatus, setBiometricUnlock, verifyBiometrics } from './biometrics';
@@ -67,10 +68,9 @@ test.each([
   [60_000, true],
 ])('%i ms after five wrong attempts, verifies the passcode as %s', async (elapsedMs, expected) => {
   const context = await createLockedContext();
-  const { clock } = context.platform;
   await failAttempts(context, 5);
 
-  clock.setNow(clock.getNow().getTime() + elapsedMs);
+  advanceClock(context.platform, elapsedMs);
 
   expect(await isPasscodeAccepted(context)).toBe(expected);
 });

@@ -1,4 +1,5 @@
-import { createHistoryFixture, readSharedReport } from '../../tests/support/attendanceHistory';
+import { createHistoryFixture } from '../../tests/support/attendanceHistory';
+import { readSharedText } from '../../tests/support/sharedFiles';
 import { TODAY } from '../../tests/support/testPlatform';
 import {
   createClassFixture,
@@ -12,12 +13,12 @@ import { getRegisterGrid } from './registerGrid';
 
 async function renderRegister({ context, slotId }) {
   await printRegister(context, { scope: { slotId }, language: 'en' });
-  return readSharedReport(context).text;
+  return readSharedText(context.platform);
 }
 
 async function renderClassList({ context, slotId }) {
   await printClassList(context, { slotId, language: 'en' });
-  return readSharedReport(context).text;
+  return readSharedText(context.platform);
 }
 
 /** Returns the text of each page, with one space in place of each run of tags and whitespace. */
@@ -79,7 +80,7 @@ describe('printRegister', () => {
 
     await renderRegister(fixture);
 
-    expect(readSharedReport(fixture.context)).toMatchObject({
+    expect(fixture.context.platform.shareSheet.sharedFiles.at(-1)).toMatchObject({
       fileName: 'Register-All-time-Judo-U12-Wed-17-00.pdf',
       mimeType: 'application/pdf',
     });

@@ -1,10 +1,9 @@
 import {
   buildReport,
   createHistoryFixture,
-  readSharedReport,
-  readSharedReportRows,
   seedGroup,
 } from '../../tests/support/attendanceHistory';
+import { readSharedRows } from '../../tests/support/sharedFiles';
 import { createTestContext } from '../../tests/support/testRegister';
 import { AVAILABLE_COLUMNS, ROW_TYPES } from '../config/reports';
 import { deleteRow } from '../db/rows';
@@ -15,7 +14,7 @@ const HISTORY = { 'Inès Aubert': 'PLA', 'Malo Bernard': 'EEE' };
 
 async function exportRows(context, reportOptions, language = 'en') {
   await exportReport(context, { report: buildReport(reportOptions), language });
-  return readSharedReportRows(context);
+  return readSharedRows(context.platform);
 }
 
 describe('exportReport', () => {
@@ -66,7 +65,7 @@ describe('exportReport', () => {
 
     await exportRows(context, { period: { type: 'week', offset: -1 }, slotId });
 
-    expect(readSharedReport(context).fileName).toBe(
+    expect(context.platform.shareSheet.sharedFiles.at(-1).fileName).toBe(
       'Attendance-2027-03-01-2027-03-07-Judo-U12-Wed-17-00.csv',
     );
   });

@@ -1,5 +1,6 @@
 import { SLOW_RESPONSE_MS } from '../../dev/fakeBilling';
-import { readStoredEntitlement, shiftClock } from '../../tests/support/subscription';
+import { readStoredEntitlement } from '../../tests/support/subscription';
+import { advanceClock } from '../../tests/support/testPlatform';
 import { createTestContext } from '../../tests/support/testRegister';
 import { DAY_MS } from '../utils/dates';
 import { getTimestamp } from './clock';
@@ -19,7 +20,7 @@ async function createFixture({ isSubscribed, mode = 'succeed' }) {
   const context = await createTestContext({ isSubscribed });
   const { billing } = context.platform;
   billing.setMode(mode);
-  shiftClock(context, DAY_MS);
+  advanceClock(context.platform, DAY_MS);
   return { context, billing, initialEntitlement: await readStoredEntitlement(context) };
 }
 
@@ -94,7 +95,7 @@ describe('checkEntitlement', () => {
 
   test('ends free mode when the store answers after the grace period', async () => {
     const { context } = await createFixture({ isSubscribed: true });
-    shiftClock(context, 45 * DAY_MS);
+    advanceClock(context.platform, 45 * DAY_MS);
 
     await checkEntitlement(context);
 

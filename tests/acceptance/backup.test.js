@@ -3,7 +3,6 @@ import {
   createSampleContext,
   listStoredFiles,
   readContents,
-  readSharedFile,
   reopenRegister,
 } from '../support/backups';
 import { pressControl, renderApp } from '../support/renderApp';
@@ -14,6 +13,7 @@ import {
   submitErase,
   submitRestore,
 } from '../support/securityScreens';
+import { readSharedFile } from '../support/sharedFiles';
 import { seedMembers } from '../support/testRegister';
 import { readVersionOneBackup } from '../support/versionOneFixtures';
 

@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
-import { createHistoryFixture, readSharedReportRows } from '../support/attendanceHistory';
+import { createHistoryFixture } from '../support/attendanceHistory';
 import { pressControl, renderApp } from '../support/renderApp';
+import { readSharedRows } from '../support/sharedFiles';
 
 test('acceptance check 8: exporting March shares one row per attendance record', async () => {
   const { context } = await createHistoryFixture({ 'Inès Aubert': 'PPL', 'Malo Bernard': 'PAE' });
@@ -17,7 +18,7 @@ test('acceptance check 8: exporting March shares one row per attendance record',
     fileName: 'Attendance-2027-03.csv',
     mimeType: 'text/csv',
   });
-  expect(readSharedReportRows(context)).toEqual([
+  expect(readSharedRows(context.platform)).toEqual([
     ['Date', 'Start', 'Activity', 'Last name', 'First name', 'Status', 'Reason'],
     ['2027-03-03', '17:00', 'Judo U12', 'Aubert', 'Inès', 'Present', ''],
     ['2027-03-03', '17:00', 'Judo U12', 'Bernard', 'Malo', 'Absent, unjustified', ''],

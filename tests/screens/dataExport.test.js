@@ -1,6 +1,6 @@
 import { setPasscode } from '../../src/services/passcode';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
-import { readSharedFile } from '../support/rosters';
+import { readSharedText } from '../support/sharedFiles';
 import { createClassFixture } from '../support/testRegister';
 
 const listSharedNames = ({ platform }) =>
@@ -32,5 +32,5 @@ test('exports members with a French name and separator in French', async () => {
   await pressControl('Exporter les adhérents');
 
   expect(listSharedNames(context)).toEqual(['Rollside-adherents-2027-03-10.csv']);
-  expect(readSharedFile(context).toString()).toContain('Inès;Aubert;');
+  expect(readSharedText(context.platform)).toContain('Inès;Aubert;');
 });

@@ -1,21 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { insertMemberGroups } from '../../src/db/members';
-import { insertRows } from '../../src/db/rows';
 import { listClasses } from '../../src/services/classes';
 import { createSlot } from '../../src/services/slots';
+import { seedGroup } from '../support/attendanceHistory';
 import { pressControl, renderApp, typeText } from '../support/renderApp';
 import { TODAY } from '../support/testPlatform';
 import { createClassFixture, generateNames, seedMembers } from '../support/testRegister';
-
-async function seedGroup(context, names) {
-  const group = { id: 'squad', name: 'Squad', normalizedName: 'squad', colour: 'teal' };
-  await insertRows(context.database, 'groups', [group]);
-  const memberIds = await seedMembers(context, names);
-  await insertMemberGroups(
-    context.database,
-    memberIds.map((memberId) => ({ memberId, groupId: group.id })),
-  );
-}
 
 async function readHeadcounts(context) {
   return (await listClasses(context)).map((slot) => slot.enrolledCount);
@@ -36,7 +25,7 @@ test('puts a group of 30 into two slots in 8 taps, the capacity warning included
   });
   const slot = { weekday: 6, startTime: '10:00', endTime: '11:00', fromDate: TODAY };
   await createSlot(context, { activityId, slot });
-  await seedGroup(context, generateNames(30));
+  await seedGroup(context, 'Squad', await seedMembers(context, generateNames(30)));
   await seedMembers(context, ['Zoé Perrin']);
   await renderApp(context);
 

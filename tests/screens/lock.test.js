@@ -7,14 +7,8 @@ import { getSettings } from '../../src/services/settings';
 import { reopenRegister } from '../support/backups';
 import { registerCleanup } from '../support/cleanup';
 import { advanceTime, pressControl, renderApp, typeText } from '../support/renderApp';
-import {
-  advanceClock,
-  emitAppState,
-  submitErase,
-  suspendApp,
-  typePasscode,
-} from '../support/securityScreens';
-import { createTestPlatform } from '../support/testPlatform';
+import { emitAppState, submitErase, suspendApp, typePasscode } from '../support/securityScreens';
+import { advanceClock, createTestPlatform } from '../support/testPlatform';
 import { createTestContext, seedMembers } from '../support/testRegister';
 
 const PASSCODE = '2468';

@@ -1,9 +1,9 @@
-import fs from 'node:fs';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { listLabels, saveLabel } from '../../src/services/labels';
 import { listMembers } from '../../src/services/members';
 import { createCompleteMemberFixture } from '../support/members';
 import { pressControl, renderApp, typeText } from '../support/renderApp';
+import { readSharedText } from '../support/sharedFiles';
 import { createClassFixture, seedMembers } from '../support/testRegister';
 
 async function openScreen(url) {
@@ -46,7 +46,7 @@ describe('search and filters', () => {
     await pressControl('More actions');
     await pressControl('Export CSV: this result');
 
-    const csv = fs.readFileSync(context.platform.shareSheet.sharedFiles[0].uri, 'utf8');
+    const csv = readSharedText(context.platform);
     expect(csv).toContain('Jade');
     expect(csv).not.toContain('Malo');
   });

@@ -1,12 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { updateRow } from '../../src/db/rows';
 import { createPreset, listPresets } from '../../src/services/reportPresets';
-import {
-  buildReport,
-  createHistoryFixture,
-  readSharedReportRows,
-} from '../support/attendanceHistory';
+import { buildReport, createHistoryFixture } from '../support/attendanceHistory';
 import { pressControl, renderApp, typeText } from '../support/renderApp';
+import { readSharedRows } from '../support/sharedFiles';
 import { TODAY } from '../support/testPlatform';
 
 const HISTORY = { 'Inès Aubert': 'PA' };
@@ -67,7 +64,7 @@ test('exports the rows and columns of an applied preset', async () => {
   await applyPreset();
   await pressControl('Export CSV');
 
-  expect(readSharedReportRows(context)).toEqual([
+  expect(readSharedRows(context.platform)).toEqual([
     ['Last name', 'Rate (%)'],
     ['Aubert', '50'],
   ]);

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { insertRows } from '../../src/db/rows';
-import { createHistoryFixture, readSharedReport, seedHistory } from '../support/attendanceHistory';
+import { createHistoryFixture, seedHistory } from '../support/attendanceHistory';
 import { advanceTime, pickDateTime, pressControl, renderApp } from '../support/renderApp';
 import { createTestContext, generateNames } from '../support/testRegister';
 
@@ -168,6 +168,6 @@ describe('register grid', () => {
 
     await pressControl(buttonName);
 
-    expect(readSharedReport(context).fileName).toMatch(expectedFileName);
+    expect(context.platform.shareSheet.sharedFiles.at(-1).fileName).toMatch(expectedFileName);
   });
 });

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { DAY_MS } from '../../src/utils/dates';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 import { suspendApp } from '../support/securityScreens';
-import { createFreeContext, expireSubscription, shiftClock } from '../support/subscription';
+import { createFreeContext, expireSubscription } from '../support/subscription';
+import { advanceClock } from '../support/testPlatform';
 import { createTestContext, generateNames, seedMembers } from '../support/testRegister';
 
 async function createSubscribedContext(billingMode = 'succeed') {
@@ -109,7 +110,7 @@ describe('Settings', () => {
 
   test('explains free mode after the grace period', async () => {
     const context = await createSubscribedContext('unreachable');
-    shiftClock(context, 31 * DAY_MS);
+    advanceClock(context.platform, 31 * DAY_MS);
 
     await renderApp(context, '/settings');
 

@@ -1,5 +1,3 @@
-import fs from 'node:fs';
-import Papa from 'papaparse';
 import { DEFAULT_COLUMNS } from '../../src/config/reports';
 import { insertRows } from '../../src/db/rows';
 import { addDays } from '../../src/utils/dates';
@@ -61,16 +59,4 @@ export function buildReport({ rowType = 'record', columns, ...filters } = {}) {
     columns: columns ?? DEFAULT_COLUMNS[rowType],
     filters: { period: { type: 'all' }, ...filters },
   };
-}
-
-/** Returns the last shared file's `{ fileName, mimeType, text }`. */
-export function readSharedReport({ platform }) {
-  const { uri, ...file } = platform.shareSheet.sharedFiles.at(-1);
-  return { ...file, text: fs.readFileSync(uri, 'utf8') };
-}
-
-/** Returns the rows of the last shared CSV file, header first. */
-export function readSharedReportRows(context) {
-  const { text } = readSharedReport(context);
-  return Papa.parse(text, { delimitersToGuess: [',', ';'], skipEmptyLines: true }).data;
 }

@@ -7,6 +7,7 @@ import { openRegister } from '../../src/services/register';
 import { restoreBackup } from '../../src/services/restore';
 import sampleContents from '../fixtures/version-1/contents.json';
 import { writeTemporaryFile } from './node/files';
+import { readSharedFile } from './sharedFiles';
 import { createTestContext } from './testRegister';
 
 export const BACKUP_PASSWORD = 'correct horse battery';
@@ -45,10 +46,6 @@ export async function createSampleContext() {
     }
   });
   return context;
-}
-
-export function readSharedFile({ shareSheet }) {
-  return fs.readFileSync(shareSheet.sharedFiles.at(-1).uri);
 }
 
 export async function createBackupBytes(context, options) {

@@ -26,11 +26,6 @@ export function importLines(context, lines, options) {
   return importRoster(context, { entries: parseLines(lines).entries, ...options });
 }
 
-/** Reads the file that was shared last. */
-export function readSharedFile({ platform }) {
-  return fs.readFileSync(platform.shareSheet.sharedFiles.at(-1).uri);
-}
-
 export function createZip(textByName) {
   const entries = Object.entries(textByName).map(([name, text]) => [
     name,

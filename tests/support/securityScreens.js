@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { BACKUP_PASSWORD } from './backups';
 import { advanceTime, pressControl, typeText } from './renderApp';
+import { advanceClock } from './testPlatform';
 
 export async function typePasscode(passcode) {
   await screen.findByLabelText('0 digits entered');
@@ -17,10 +18,6 @@ export async function emitAppState(appState) {
   );
   act(() => subscribedCalls.forEach(([, listener]) => listener(appState)));
   await advanceTime();
-}
-
-export function advanceClock({ clock }, durationMs) {
-  clock.setNow(clock.getNow().getTime() + durationMs);
 }
 
 export async function suspendApp(platform, durationMs, appState = 'background') {

@@ -17,11 +17,6 @@ export function expireSubscription(context) {
   return checkEntitlement(context);
 }
 
-/** Moves the platform's clock by `offsetMs`, which may be negative. No timer fires. */
-export function shiftClock({ platform: { clock } }, offsetMs) {
-  clock.setNow(clock.getNow().getTime() + offsetMs);
-}
-
 export async function readStoredEntitlement({ database }) {
   const { entitlementActive, entitlementCheckedAt } = await selectSettings(database);
   return { entitlementActive, entitlementCheckedAt };

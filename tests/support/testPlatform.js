@@ -1,8 +1,8 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import { createFakeBilling } from '../../dev/fakeBilling';
 import { registerCleanup } from './cleanup';
-import { createDefaultBilling } from './fakes/billing';
 import { createFakeImagePicker } from './fakes/imagePicker';
 import { createFakeSecurityAdapters } from './fakes/security';
 import { createFakeDocumentPicker, createFakePrinter, createFakeShareSheet } from './fakes/sharing';
@@ -42,7 +42,7 @@ export function createTestPlatform({ directory = createTemporaryDirectory(), ...
     directory,
     loggedErrors,
     appVersion: '1.0.0',
-    billing: createDefaultBilling(),
+    billing: createFakeBilling(),
     clock: createFakeClock(),
     crypto: { ...nodeCrypto },
     documentPicker: createFakeDocumentPicker(files),
@@ -60,4 +60,9 @@ export function createTestPlatform({ directory = createTemporaryDirectory(), ...
     ...createFakeSecurityAdapters(),
     ...overrides,
   };
+}
+
+/** Moves the platform's clock forward by `durationMs`. No timer fires. */
+export function advanceClock({ clock }, durationMs) {
+  clock.setNow(clock.getNow().getTime() + durationMs);
 }
