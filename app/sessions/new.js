@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { FirstClassPrompt } from '../../src/components/classes/FirstClassPrompt';
-import { getDefaultTimeAndPlace } from '../../src/components/classes/SlotFields';
+import { getDefaultTimeAndLocation } from '../../src/components/classes/SlotFields';
 import { OneOffSessionForm } from '../../src/components/sessions/OneOffSessionForm';
 import { Header } from '../../src/components/ui/Header';
 import { QueryScreen } from '../../src/components/ui/QueryState';
@@ -43,7 +43,7 @@ export default function NewSessionRoute() {
         defaultValues={{
           activityId: activity.id,
           date: timetableDateSchema.catch(today).parse(date),
-          ...getDefaultTimeAndPlace(),
+          ...getDefaultTimeAndLocation(),
           memberIds: null,
         }}
         onSave={createSession}

@@ -1,4 +1,4 @@
-import { insertRows } from './rows';
+import { insertRows, JSON_LIST } from './rows';
 
 /** Inserts `contacts`, each `{ id, memberId, name, relation, phone }`. */
 export function insertEmergencyContacts(database, contacts) {
@@ -10,4 +10,11 @@ export function selectEmergencyContacts(database, memberId) {
   return database.all('SELECT * FROM emergencyContacts WHERE memberId = ? ORDER BY rowid', [
     memberId,
   ]);
+}
+
+export function selectContactsOfMembers(database, memberIds) {
+  return database.all(
+    `SELECT * FROM emergencyContacts WHERE memberId IN ${JSON_LIST} ORDER BY rowid`,
+    [JSON.stringify(memberIds)],
+  );
 }

@@ -1,5 +1,4 @@
-import { buildMemberFilter, deriveSearchColumns } from './memberSearch';
-import { insertRows } from './rows';
+import { buildMemberFilter } from './memberSearch';
 
 // A full member has its category's name, its groups' names and its emergency contacts.
 
@@ -32,19 +31,4 @@ export async function selectFullMembers(database, filters = { isArchived: null }
     groups: JSON.parse(row.groups),
     emergencyContacts: JSON.parse(row.emergencyContacts),
   }));
-}
-
-/** Updates existing `members` in one statement. Each has its `id` and every required column. */
-export async function updateMemberFields(database, members) {
-  if (members.length === 0) return;
-  const rows = members.map((member) => ({ ...member, ...deriveSearchColumns(member) }));
-  const assignments = Object.keys(rows[0])
-    .filter((column) => column !== 'id')
-    .map((column) => `${column} = excluded.${column}`);
-  await insertRows(
-    database,
-    'members',
-    rows,
-    `ON CONFLICT (id) DO UPDATE SET ${assignments.join()}`,
-  );
 }

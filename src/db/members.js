@@ -10,13 +10,25 @@ function toGroupLinks({ id, groupIds }) {
   return groupIds.map((groupId) => ({ memberId: id, groupId }));
 }
 
+function toMemberRow({ groupIds, ...member }) {
+  return { ...member, ...deriveSearchColumns(member) };
+}
+
 /** Inserts `members`, each with its `groupIds`. */
 export async function insertMembers(database, members) {
-  await insertRows(
-    database,
-    'members',
-    members.map(({ groupIds, ...member }) => ({ ...member, ...deriveSearchColumns(member) })),
-  );
+  await insertRows(database, 'members', members.map(toMemberRow));
+  await insertMemberGroups(database, members.flatMap(toGroupLinks));
+}
+
+/** Updates `members`, each with every required column, and adds them to their `groupIds`. */
+export async function updateMembers(database, members) {
+  if (members.length === 0) return;
+  const rows = members.map(toMemberRow);
+  const assignments = Object.keys(rows[0])
+    .filter((column) => column !== 'id')
+    .map((column) => `${column} = excluded.${column}`);
+  const conflictClause = `ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`;
+  await insertRows(database, 'members', rows, conflictClause);
   await insertMemberGroups(database, members.flatMap(toGroupLinks));
 }
 

@@ -43,10 +43,3 @@ export async function replaceSchedules(database, slotId, { schedule, earlierSche
     earlierSchedules.map((earlierSchedule) => ({ ...earlierSchedule, slotId })),
   );
 }
-
-export function selectHolidaysInRange(database, { startDate, endDate }) {
-  return database.all(
-    'SELECT * FROM holidays WHERE startDate <= ? AND endDate >= ? ORDER BY startDate',
-    [endDate, startDate],
-  );
-}

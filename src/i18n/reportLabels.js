@@ -1,4 +1,5 @@
 import { FILTER_NAMES } from '../config/reports';
+import { getYear } from '../utils/dates';
 import { getCalendarRange } from '../utils/periods';
 import { capitalizeText, joinDetails } from '../utils/text';
 
@@ -8,7 +9,7 @@ export function formatCalendarPeriod({ t, formatDate, formatDateRange }, { type,
   if (type === 'week') return formatDateRange(range);
   if (type === 'month') return capitalizeText(formatDate(date, 'month'));
   return t('stats.period.seasonName', {
-    startYear: range.startDate.slice(0, 4),
+    startYear: getYear(range.startDate),
     endYear: range.endDate.slice(2, 4),
   });
 }

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { fr as frFR } from 'date-fns/locale/fr';
 import { I18n } from 'i18n-js';
-import { addDays, parseDate } from '../utils/dates';
+import { addDays, getYear, parseDate } from '../utils/dates';
 import { capitalizeText } from '../utils/text';
 import { en } from './locales/en';
 import { fr } from './locales/fr';
@@ -39,7 +39,7 @@ export function createTranslator(language) {
     formatDate,
     formatDateRange({ startDate, endDate }) {
       if (startDate === endDate) return formatDate(startDate);
-      const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+      const isSameYear = getYear(startDate) === getYear(endDate);
       return `${formatDate(startDate, isSameYear ? 'short' : 'medium')} – ${formatDate(endDate)}`;
     },
     formatWeekday,

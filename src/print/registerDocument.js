@@ -2,6 +2,7 @@ import { ATTENDANCE_STATUSES } from '../config/attendance';
 import { formatFilterOption, formatScopeDates } from '../i18n/reportLabels';
 import { STATUS_APPEARANCE } from '../theme/statusAppearance';
 import { calculateAttendanceRate } from '../utils/attendanceRate';
+import { splitIntoChunks } from '../utils/collections';
 import { formatFullName, joinDetails } from '../utils/text';
 import { A4_LANDSCAPE, buildDocument } from './document';
 import { markup } from './markup';
@@ -23,12 +24,6 @@ const STYLES = markup`
   td.green { background: none; font-weight: normal; }
   .session { width: 2.3%; }
   .total { width: 5.5%; }`;
-
-function splitIntoChunks(items, chunkSize) {
-  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
-}
 
 function buildSessionHeading({ formatDate }, { date }) {
   const [day, ...monthAndYear] = formatDate(date).split(' ');

@@ -2,14 +2,15 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 import {
   indexReferencedRows,
   selectBackupTables,
-  selectMemberPhotos,
   selectRegisterCounts,
   selectRowBatches,
 } from '../db/backup';
+import { selectMemberPhotos } from '../db/photos';
 import { updateSettings } from '../db/settings';
 import { createHeader, deriveBackupKey } from '../security/backupHeader';
 import { createRecordWriter } from '../security/backupRecords';
-import { buildManifest, createProgressTracker } from './backupManifest';
+import { buildManifest } from './backupManifest';
+import { createProgressTracker } from './backupProgress';
 import { getTimestamp, getToday } from './clock';
 import { shareNewFile } from './fileSharing';
 import { readPhoto } from './photos';

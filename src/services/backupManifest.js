@@ -6,9 +6,6 @@ import { createBackupError } from '../security/backupErrors';
 
 // The manifest is a backup's first record. It describes the records that follow.
 
-// For progress, one photo takes about as long as this many rows.
-const ROWS_PER_PHOTO = 100;
-
 const countSchema = z.int().nonnegative();
 
 const manifestSchema = z.object({
@@ -67,20 +64,4 @@ export function assertManifestMatchesTables(manifest, tables) {
       `manifest.tables differs from the tables of schema version ${manifest.schemaVersion}`,
     );
   }
-}
-
-/** Reports copied rows and photos to `onProgress`, as a fraction of what `manifest` lists. */
-export function createProgressTracker({ tables, counts }, onProgress) {
-  const totalCost = tables.reduce(
-    (sum, table) => sum + table.rowCount,
-    counts.photoCount * ROWS_PER_PHOTO,
-  );
-  let completedCost = 0;
-
-  function reportRows(rowCount) {
-    completedCost += rowCount;
-    return onProgress(Math.min(1, completedCost / totalCost));
-  }
-
-  return { reportRows, reportPhoto: () => reportRows(ROWS_PER_PHOTO) };
 }

@@ -53,10 +53,14 @@ export function listClasses(context) {
   return context.database.read((reader) => readClasses(context, reader));
 }
 
+export function createClassNotFoundError(slotId) {
+  return new AppError('classes.errors.notFound', `no slot has the id ${slotId}`);
+}
+
 /** Returns the slot as stored, with its `earlierSchedules` and its `enrolledCount` from `date`. */
 export async function readSlot(executor, { slotId, date }) {
   const [slot] = await selectClasses(executor, { slotId: idSchema.parse(slotId), date });
-  if (!slot) throw new AppError('classes.errors.notFound', `no slot has the id ${slotId}`);
+  if (!slot) throw createClassNotFoundError(slotId);
   return slot;
 }
 

@@ -8,6 +8,7 @@ import {
   SMALL_EXPORT_TABLES,
 } from '../db/exportTables';
 import { selectFullMembers } from '../db/fullMembers';
+import { splitIntoChunks } from '../utils/collections';
 import { shareNewFile } from './fileSharing';
 
 const SESSIONS_PER_BATCH = 100;
@@ -59,9 +60,9 @@ async function* readAttendanceBatches(reader, members, onProgress) {
     });
   }
 
-  for (let offset = 0; offset < sessions.length; offset += SESSIONS_PER_BATCH) {
-    await onProgress?.(offset / sessions.length);
-    const batch = sessions.slice(offset, offset + SESSIONS_PER_BATCH);
+  const batches = splitIntoChunks(sessions, SESSIONS_PER_BATCH);
+  for (const [index, batch] of batches.entries()) {
+    await onProgress?.(index / batches.length);
     const recordsBySession = await selectRecordsBySession(
       reader,
       batch.map(({ id }) => id),

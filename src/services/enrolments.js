@@ -1,5 +1,6 @@
 import { openEnrolments, selectClassMembers } from '../db/enrolments';
 import { AppError } from '../utils/AppError';
+import { getLaterDate } from '../utils/dates';
 import { readActivity } from './activities';
 import { readClass, readSlot } from './classes';
 import { getToday } from './clock';
@@ -52,7 +53,7 @@ export async function writeEnrolments(context, transaction, { isOverCapacityConf
     const enrolledAt = chosenDate ?? slot.defaultEnrolmentDate;
     const openedCount = await openEnrolments(transaction, { slotId, memberIds, enrolledAt });
     if (openedCount === 0) continue;
-    const date = enrolledAt > today ? enrolledAt : today;
+    const date = getLaterDate(enrolledAt, today);
     const { enrolledCount } = await readSlot(transaction, { slotId, date });
     changedSlots.push({ ...slot, enrolledCount });
   }

@@ -52,7 +52,7 @@ describe('joining', () => {
     expect(await readPeriods(zoeId)).toEqual([[TODAY, null]]);
   });
 
-  test('does not count a late joiner absent for an earlier session', async () => {
+  test('records no absence for a session before the enrolment', async () => {
     const { context, getKey, inesId, zoeId, enrolMember } = await createFixture();
     await enrolMember(zoeId, { enrolledAt: TODAY });
 
@@ -107,7 +107,7 @@ describe('joining', () => {
 });
 
 describe('leaving', () => {
-  test('keeps a leaver on past rolls, finished or not, and off later ones', async () => {
+  test('keeps a withdrawn member on past rolls, finished or not, and off later ones', async () => {
     const { context, getKey, inesId, withdrawFrom } = await createFixture();
     await seedFinishedRoll(context, getKey(SEASON_START), { [inesId]: 'present' });
 
@@ -205,7 +205,7 @@ describe('capacity', () => {
     });
   });
 
-  test('gives a leaver’s place to a member who joins after them', async () => {
+  test('does not count an enrolment that ends before the new one starts', async () => {
     const { context, slotId, inesId, zoeId, enrolMember, withdrawFrom } = await createFullClass();
     await withdrawFrom(NEXT_WEEK, inesId);
 

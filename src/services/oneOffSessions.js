@@ -5,14 +5,14 @@ import { AppError } from '../utils/AppError';
 import { readActivity, readActivityMemberIds } from './activities';
 import { getTimestamp, getToday } from './clock';
 import { oneOffSessionSchema } from './schemas/classes';
-import { readSession } from './sessions';
+import { createNotOneOffError, readSession } from './sessions';
 
 // A one-off session has an activity and no slot. Its roster is its attendance records.
 
 async function readOneOffSession(executor, sessionKey) {
   const session = await readSession(executor, sessionKey);
   if (session.slotId !== null) {
-    throw new AppError('calendar.errors.notOneOff', `session ${sessionKey} belongs to a slot`);
+    throw createNotOneOffError(sessionKey);
   }
   const members = await selectRoster(executor, session);
   const markedMembers = members.filter((member) => member.status !== 'unmarked');

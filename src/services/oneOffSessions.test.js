@@ -52,7 +52,7 @@ test('uses the chosen roster', async () => {
   expect(await readFirstNames(context, sessionKey)).toEqual(['Malo']);
 });
 
-test('takes place during a holiday', async () => {
+test('is listed during a holiday', async () => {
   const { context, createSession } = await createFixture();
   await createSession();
 
@@ -61,7 +61,7 @@ test('takes place during a holiday', async () => {
   expect(await listSessionDates(context)).toContain(SUNDAY);
 });
 
-test('changes the date, time and place', async () => {
+test('changes the date, time and location', async () => {
   const { context, createSession, updateSession } = await createFixture();
   const sessionKey = await createSession();
   const changes = { date: TODAY, endTime: '11:00', location: 'Park' };

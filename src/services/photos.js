@@ -1,6 +1,6 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
-import { selectPhotoPaths } from '../db/photos';
-import { closeAfterTask } from '../utils/resources';
+import { selectMemberPhotos } from '../db/photos';
+import { consumeFile } from './temporaryFiles';
 
 const RESIZE_OPTIONS = { width: 512, quality: 0.7 };
 
@@ -47,25 +47,20 @@ export async function runWithNewPhoto(context, jpegBase64, task) {
 
 /** Deletes the photo files that no member refers to. */
 export async function deleteOrphanPhotos({ platform, database }) {
-  const photoPaths = new Set(await selectPhotoPaths(database));
+  const photoPaths = new Set(
+    (await selectMemberPhotos(database)).map(({ photoPath }) => photoPath),
+  );
   for (const fileName of await platform.photoStore.listFileNames()) {
     if (!photoPaths.has(fileName)) await platform.photoStore.deleteFile(fileName);
   }
 }
 
-async function readFileBytes(files, uri) {
-  const file = await files.openFile(uri);
-  return closeAfterTask(file, () => file.readBytes(file.size));
-}
-
 /** Returns the image at `uri`, resized, as base64. Both plaintext cache files are deleted. */
 async function consumePickedImage({ files, imagePicker }, uri) {
-  let resizedUri;
   try {
-    resizedUri = await imagePicker.resizeImage({ uri, ...RESIZE_OPTIONS });
-    return toBase64(await readFileBytes(files, resizedUri));
+    const resizedUri = await imagePicker.resizeImage({ uri, ...RESIZE_OPTIONS });
+    return toBase64(await consumeFile(files, resizedUri));
   } finally {
-    if (resizedUri) await files.deleteFile(resizedUri);
     await files.deleteFile(uri);
   }
 }

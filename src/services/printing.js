@@ -1,4 +1,4 @@
-import { selectContactsOfMembers } from '../db/classDocuments';
+import { selectContactsOfMembers } from '../db/emergencyContacts';
 import { selectRoster } from '../db/rosters';
 import { formatFileName, formatFilterOption } from '../i18n/reportLabels';
 import { createTranslator } from '../i18n/translator';
@@ -6,6 +6,7 @@ import { buildClassListDocument } from '../print/classListDocument';
 import { buildRegisterDocument } from '../print/registerDocument';
 import { AppError } from '../utils/AppError';
 import { groupBy } from '../utils/collections';
+import { getLaterDate } from '../utils/dates';
 import { readClass } from './classes';
 import { getToday } from './clock';
 import { sanitizeFileName } from './fileSharing';
@@ -35,7 +36,7 @@ export async function printRegister(context, { scope, language }) {
 async function readClassList(context, reader, slotId) {
   const today = getToday(context);
   const slot = await readClass(context, reader, slotId);
-  const date = slot.fromDate > today ? slot.fromDate : today;
+  const date = getLaterDate(slot.fromDate, today);
   const roster = await selectRoster(reader, { id: null, slotId, date, finishedAt: null });
   const memberIds = roster.map((member) => member.id);
   const contacts = await selectContactsOfMembers(reader, memberIds);

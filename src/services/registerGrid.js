@@ -1,8 +1,8 @@
-import { selectRegisterMembers } from '../db/classDocuments';
 import { selectFilterOptions } from '../db/filterOptions';
+import { selectRegisterMembers } from '../db/registerGrid';
 import { selectMemberCounts, selectRecordValues, selectSessionCounts } from '../db/statistics';
-import { AppError } from '../utils/AppError';
 import { sumStatusCounts } from '../utils/statusCounts';
+import { createClassNotFoundError } from './classes';
 import { getElapsedRange } from './statistics';
 import { listSessions } from './timetable';
 
@@ -36,7 +36,7 @@ export async function getRegisterGrid(context, { slotId, startDate, endDate }) {
   const sessions = await listSessions(context, scope);
   return context.database.read(async (reader) => {
     const slot = (await selectFilterOptions(reader)).slotId.find(({ id }) => id === slotId);
-    if (!slot) throw new AppError('classes.errors.notFound', `no slot has the id ${slotId}`);
+    if (!slot) throw createClassNotFoundError(slotId);
     const sessionCounts = await selectSessionCounts(reader, scope, []);
     return {
       slot,

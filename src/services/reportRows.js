@@ -1,6 +1,7 @@
 import { ATTENDANCE_STATUSES } from '../config/attendance';
 import { selectMemberCounts, selectRecordValues, selectSessionCounts } from '../db/statistics';
 import { calculateAttendanceRate } from '../utils/attendanceRate';
+import { splitIntoChunks } from '../utils/collections';
 import { countRecords, sumStatusCounts } from '../utils/statusCounts';
 
 const SESSIONS_PER_BATCH = 50;
@@ -31,8 +32,8 @@ async function readRecordRows(database, { scope, columns }, { t }) {
   const statusLabels = t('common.status');
 
   async function* generateBatches() {
-    for (let index = 0; index < sessions.length; index += SESSIONS_PER_BATCH) {
-      const sessionIds = sessions.slice(index, index + SESSIONS_PER_BATCH).map(({ id }) => id);
+    for (const batch of splitIntoChunks(sessions, SESSIONS_PER_BATCH)) {
+      const sessionIds = batch.map(({ id }) => id);
       const batchScope = { sessionIds, memberId, categoryId, groupId };
       const rows = await selectRecordValues(database, batchScope, columns);
       if (statusIndex >= 0) {

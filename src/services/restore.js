@@ -6,16 +6,16 @@ import {
   isInvalidBatchError,
   runWithoutIndexes,
   selectBackupTables,
-  selectMemberPhotos,
-  updateMemberPhotos,
 } from '../db/backup';
 import { createStagingDatabase, openDatabase } from '../db/connection';
+import { selectMemberPhotos, updateMemberPhotos } from '../db/photos';
 import { selectSettings, updateSettings } from '../db/settings';
 import { createBackupError } from '../security/backupErrors';
 import { createKeyRecord, derivePhotoKey, writeKeyRecord } from '../security/databaseKey';
 import { closeAfterTask } from '../utils/resources';
 import { readBackupFile } from './backupFile';
-import { assertManifestMatchesTables, createProgressTracker } from './backupManifest';
+import { assertManifestMatchesTables } from './backupManifest';
+import { createProgressTracker } from './backupProgress';
 import { writePhoto } from './photos';
 
 // A restore builds a second register beside the current one: the staging area,

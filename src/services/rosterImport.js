@@ -1,6 +1,6 @@
 import { insertEmergencyContacts } from '../db/emergencyContacts';
-import { selectFullMembers, updateMemberFields } from '../db/fullMembers';
-import { insertMemberGroups, insertMembers, updateMembersArchived } from '../db/members';
+import { selectFullMembers } from '../db/fullMembers';
+import { insertMembers, updateMembers, updateMembersArchived } from '../db/members';
 import { normalizeSearchText } from '../utils/text';
 import { listClasses } from './classes';
 import { getTimestamp } from './clock';
@@ -82,14 +82,7 @@ async function writeCompletedPeople(context, transaction, people) {
     transaction,
     people.map(({ member }) => ({ ...member, updatedAt })),
   );
-  await updateMemberFields(
-    transaction,
-    members.map(({ groupIds, ...fields }) => fields),
-  );
-  await insertMemberGroups(
-    transaction,
-    members.flatMap(({ id, groupIds }) => groupIds.map((groupId) => ({ memberId: id, groupId }))),
-  );
+  await updateMembers(transaction, members);
   const peopleWithoutContacts = people.filter(
     ({ stored }) => stored.emergencyContacts.length === 0,
   );

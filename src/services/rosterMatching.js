@@ -1,4 +1,5 @@
-import { findBest } from '../csv/roster/scoring';
+import { findTopScoringItem } from '../csv/roster/scoring';
+import { appendToGroup } from '../utils/collections';
 import { formatFullName, normalizeSearchText } from '../utils/text';
 
 // Email and phone are never compared, because siblings share them.
@@ -21,26 +22,21 @@ export function getIdentity(member) {
   };
 }
 
-function areCompatible(identity, otherIdentity) {
+function areIdentitiesCompatible(identity, otherIdentity) {
   return ['birthDate', 'licenceKey'].every(
     (key) => !identity[key] || !otherIdentity[key] || identity[key] === otherIdentity[key],
   );
 }
 
-function appendToMap(map, key, person) {
-  if (!map.has(key)) map.set(key, []);
-  map.get(key).push(person);
-}
-
-/** An index of people, each an object with an `identity` and, once a row is theirs, `isClaimed`. */
+/** An index of people, each an object with an `identity` and, once a row matches, `isMatched`. */
 export function createPersonIndex() {
   const peopleByName = new Map();
   const peopleByLicence = new Map();
 
   function addPerson(person) {
     const { nameKey, licenceKey } = person.identity;
-    appendToMap(peopleByName, nameKey, person);
-    if (licenceKey) appendToMap(peopleByLicence, licenceKey, person);
+    appendToGroup(peopleByName, nameKey, person);
+    if (licenceKey) appendToGroup(peopleByLicence, licenceKey, person);
   }
 
   /** Gives `person` what a matching row's `identity` adds, so that later rows are compared with it. */
@@ -48,34 +44,35 @@ export function createPersonIndex() {
     person.identity.birthDate ??= birthDate;
     if (licenceKey && !person.identity.licenceKey) {
       person.identity.licenceKey = licenceKey;
-      appendToMap(peopleByLicence, licenceKey, person);
+      appendToGroup(peopleByLicence, licenceKey, person);
     }
   }
 
-  /** Returns `{ person, doubt }` or null. `doubt` is `nameOnly`, `licenceOnly`, or null if certain. */
+  /** Returns `{ person, ambiguity }` or null. `ambiguity` is `nameOnly`, `licenceOnly`, or null if certain. */
   function findMatch(identity) {
-    const hasSame = (person, key) => person.identity[key] === identity[key];
-    const licenceHolder = findBest(peopleByLicence.get(identity.licenceKey) ?? [], (person) => [
-      hasSame(person, 'nameKey'),
-    ]);
+    const hasSameValue = (person, key) => person.identity[key] === identity[key];
+    const licenceHolder = findTopScoringItem(
+      peopleByLicence.get(identity.licenceKey) ?? [],
+      (person) => [hasSameValue(person, 'nameKey')],
+    );
     if (licenceHolder) {
       return {
         person: licenceHolder,
-        doubt: hasSame(licenceHolder, 'nameKey') ? null : 'licenceOnly',
+        ambiguity: hasSameValue(licenceHolder, 'nameKey') ? null : 'licenceOnly',
       };
     }
 
-    const namesakes = (peopleByName.get(identity.nameKey) ?? []).filter((person) =>
-      areCompatible(identity, person.identity),
+    const candidates = (peopleByName.get(identity.nameKey) ?? []).filter((person) =>
+      areIdentitiesCompatible(identity, person.identity),
     );
-    // Preferring the unclaimed pairs two identical rows with two identical members.
-    const namesake = findBest(namesakes, (person) => [
-      hasSame(person, 'birthDate'),
-      !person.isClaimed,
+    // Preferring an unmatched person pairs two identical rows with two identical members.
+    const candidate = findTopScoringItem(candidates, (person) => [
+      hasSameValue(person, 'birthDate'),
+      !person.isMatched,
     ]);
-    if (!namesake) return null;
-    const isCertain = identity.birthDate !== null && hasSame(namesake, 'birthDate');
-    return { person: namesake, doubt: isCertain ? null : 'nameOnly' };
+    if (!candidate) return null;
+    const isCertain = identity.birthDate !== null && hasSameValue(candidate, 'birthDate');
+    return { person: candidate, ambiguity: isCertain ? null : 'nameOnly' };
   }
 
   return { addPerson, completeIdentity, findMatch };

@@ -28,10 +28,10 @@ function indexStoredMembers(storedMembers, rows) {
   for (const stored of storedMembers) {
     index.addPerson({ stored, member: stored, identity: getIdentity(stored) });
   }
-  // Certain matches claim first, so that an earlier row with only a name takes another namesake.
+  // Unambiguous matches are assigned first, so that a row with only a name matches another member.
   for (const row of rows) {
     const match = index.findMatch(row.identity);
-    if (match && !match.doubt) match.person.isClaimed = true;
+    if (match && !match.ambiguity) match.person.isMatched = true;
   }
   return index;
 }
@@ -43,9 +43,9 @@ function assignRows({ entries, storedMembers, remainingCount, linesAddedAsNew })
 
   function assignRow({ line, member, identity }) {
     const match = index.findMatch(identity);
-    if (match && !(match.doubt && linesAddedAsNew.includes(line))) {
+    if (match && !(match.ambiguity && linesAddedAsNew.includes(line))) {
       const { person } = match;
-      person.isClaimed = true;
+      person.isMatched = true;
       index.completeIdentity(person, identity);
       fillEmptyFields(person, member);
       return { line, member, match, person, outcome: person.isSkipped ? 'skipped' : 'known' };
@@ -55,7 +55,7 @@ function assignRows({ entries, storedMembers, remainingCount, linesAddedAsNew })
       line,
       member,
       identity,
-      isClaimed: true,
+      isMatched: true,
       isSkipped: newCount > remainingCount,
     };
     index.addPerson(person);
@@ -69,7 +69,7 @@ const listPeople = (rows) => [...new Set(rows.map((row) => row.person))];
 
 /**
  * Decides what importing `entries` does, without writing. The preview and the import both use it.
- * `linesAddedAsNew` are the doubtful matches that the leader says are different people.
+ * `linesAddedAsNew` are the ambiguous matches that the leader says are different people.
  */
 export function planImport({ linesAddedAsNew = [], shouldRestore = false, ...input }) {
   const rows = assignRows({ ...input, linesAddedAsNew });
@@ -88,7 +88,7 @@ export function planImport({ linesAddedAsNew = [], shouldRestore = false, ...inp
     newRows,
     knownRows,
     skippedRows: rowsByOutcome.get('skipped') ?? [],
-    doubtfulRows: rows.filter(({ match }) => match?.doubt && !match.person.isSkipped),
+    ambiguousRows: rows.filter(({ match }) => match?.ambiguity && !match.person.isSkipped),
     newPeople: listPeople(newRows),
     completedPeople: listPeople(knownRows).filter(
       ({ stored, member }) => stored && member !== stored,

@@ -32,7 +32,7 @@ const PAIRS = [
 
 function findLastRow({ newRows, knownRows }) {
   const row = knownRows[0] ?? newRows.at(-1);
-  return [row.outcome, row.match?.doubt];
+  return [row.outcome, row.match?.ambiguity];
 }
 
 test.each(PAIRS)(
@@ -58,12 +58,12 @@ test('adds a match on name alone as new when asked', () => {
 
   expect(plan).toMatchObject({
     newRows: [{ line: 2 }],
-    doubtfulRows: [{ line: 2 }],
+    ambiguousRows: [{ line: 2 }],
     completedPeople: [],
   });
 });
 
-test('matches only one of two dated namesakes to an undated member', () => {
+test('matches only one of two same-name rows with birth dates to a member without one', () => {
   const plan = planRows({
     stored: ['Léa,Roux'],
     rows: ['Léa,Roux,2015-06-04', 'Léa,Roux,2016-01-20'],
@@ -96,7 +96,7 @@ test('skips the repeat of a skipped row', () => {
   expect(plan).toMatchObject({ skippedRows: [{ line: 2 }, { line: 3 }], enrollablePeople: [] });
 });
 
-test('a second import of any list of namesakes adds and changes nobody', () => {
+test('a second import of any list of same-name rows adds and changes nobody', () => {
   const row = fc
     .tuple(
       fc.constantFrom('Léa,Roux', 'Tom,Roux'),

@@ -69,12 +69,16 @@ export function hasClass(session) {
   return session.slotId !== null && session.slotDeletedAt === null;
 }
 
+export function createNotOneOffError(sessionKey) {
+  return new AppError('calendar.errors.notOneOff', `session ${sessionKey} belongs to a slot`);
+}
+
 /** Deletes a session with its marks. One that has a class is refused: it would be generated again. */
 export function deleteSession({ database }, { sessionKey }) {
   return database.transaction(async (transaction) => {
     const session = await readSession(transaction, sessionKey);
     if (hasClass(session)) {
-      throw new AppError('calendar.errors.notOneOff', `session ${sessionKey} belongs to a slot`);
+      throw createNotOneOffError(sessionKey);
     }
     await deleteRow(transaction, 'sessions', session.id);
   });

@@ -68,7 +68,7 @@ describe('changeSchedule', () => {
     });
   });
 
-  test('gives the new time and place to a later unfinished session', async () => {
+  test('gives the new time and location to a later unfinished session', async () => {
     const fixture = await createSeasonFixture();
     const { context, sessionKey } = fixture;
     await saveSessionNote(context, { sessionKey, note: 'Grading' });
@@ -135,7 +135,7 @@ describe('changeSlotDates', () => {
     expect(await listSessionDates(context)).toEqual([LAST_WEEK, TODAY]);
   });
 
-  test('puts the first members, but no late joiner, on the rolls of an earlier start', async () => {
+  test('backdates only the initial enrolments to an earlier start date', async () => {
     const { context, slotId, getKey } = await createSeasonFixture({ names: ['Inès Aubert'] });
     const memberIds = await seedMembers(context, ['Zoé Perrin']);
     await enrolMembers(context, { slotIds: [slotId], memberIds, enrolledAt: TODAY });

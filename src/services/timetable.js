@@ -1,6 +1,7 @@
+import { selectHolidaysInRange } from '../db/holidays';
 import { selectRosterCounts } from '../db/rosters';
 import { selectSessions } from '../db/sessions';
-import { selectHolidaysInRange, selectTimetableSlots } from '../db/timetable';
+import { selectTimetableSlots } from '../db/timetable';
 import { addDays } from '../utils/dates';
 import { getSessionKey } from '../utils/sessionKey';
 import { compareText } from '../utils/text';

@@ -1,5 +1,6 @@
+import { selectHolidaysInRange } from '../db/holidays';
 import { selectScheduledSlotSessions } from '../db/sessions';
-import { selectHolidaysInRange, selectTimetableSlots } from '../db/timetable';
+import { selectTimetableSlots } from '../db/timetable';
 import { generateSessions } from './sessionGeneration';
 
 /** Returns the stored, unfinished sessions that their slot does not generate. */

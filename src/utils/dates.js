@@ -35,6 +35,14 @@ export function countDaysBetween(startDate, endDate) {
   return (toUtcMidnight(endDate) - toUtcMidnight(startDate)) / DAY_MS;
 }
 
+export function getLaterDate(firstDate, secondDate) {
+  return firstDate > secondDate ? firstDate : secondDate;
+}
+
+export function getYear(date) {
+  return Number(date.slice(0, 4));
+}
+
 /** Returns 1 for Monday to 7 for Sunday. */
 export function getWeekday(date) {
   return toUtcMidnight(date).getUTCDay() || 7;

@@ -1,6 +1,8 @@
+import { getYear } from './dates';
+
 /** Returns the age in whole years on `date`. A 29 February birthday falls on 1 March otherwise. */
 export function calculateAge(birthDate, date) {
-  const yearCount = Number(date.slice(0, 4)) - Number(birthDate.slice(0, 4));
+  const yearCount = getYear(date) - getYear(birthDate);
   return date.slice(5) < birthDate.slice(5) ? yearCount - 1 : yearCount;
 }
 

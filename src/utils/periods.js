@@ -1,4 +1,4 @@
-import { addDays, getWeekRange } from './dates';
+import { addDays, getWeekRange, getYear } from './dates';
 
 // A period is one of:
 //   { type: 'week' | 'month' | 'season', offset }   counted from today: 0 is this one, -1 the last
@@ -14,7 +14,7 @@ function getMonthNumber(date) {
 
 /** Returns the first day of the month that is `monthOffset` months after the month of `date`. */
 function getMonthStart(date, monthOffset) {
-  const timestamp = Date.UTC(Number(date.slice(0, 4)), getMonthNumber(date) - 1 + monthOffset);
+  const timestamp = Date.UTC(getYear(date), getMonthNumber(date) - 1 + monthOffset);
   return new Date(timestamp).toISOString().slice(0, 10);
 }
 

@@ -10,6 +10,7 @@ export function sumStatusCounts(items) {
   );
 }
 
-export function countRecords(countsByStatus) {
-  return ATTENDANCE_STATUSES.reduce((sum, status) => sum + countsByStatus[status], 0);
+/** Counts the records that have one of `statuses`, by default all of them. */
+export function countRecords(countsByStatus, statuses = ATTENDANCE_STATUSES) {
+  return statuses.reduce((sum, status) => sum + (countsByStatus[status] ?? 0), 0);
 }

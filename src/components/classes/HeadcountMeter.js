@@ -10,7 +10,7 @@ export function formatHeadcount(t, { enrolledCount, capacity }) {
     : `${enrolledCount} / ${capacity}`;
 }
 
-function describeFreePlaces(t, { enrolledCount, capacity }) {
+function describeRemainingCapacity(t, { enrolledCount, capacity }) {
   if (capacity === null) return t('classes.headcount.unlimited');
   if (enrolledCount === capacity) return t('classes.headcount.full');
   const count = Math.abs(capacity - enrolledCount);
@@ -19,7 +19,7 @@ function describeFreePlaces(t, { enrolledCount, capacity }) {
   });
 }
 
-/** "enrolled / capacity" over a bar that turns red beyond it. `isDetailed` adds the free places. */
+/** "enrolled / capacity" over a bar that turns red beyond it. `isDetailed` adds what remains. */
 export function HeadcountMeter({ slot, isDetailed }) {
   const { t } = useTranslation();
   const isOver = isOverCapacity(slot);
@@ -35,7 +35,7 @@ export function HeadcountMeter({ slot, isDetailed }) {
         </Text>
         {isDetailed && (
           <Text variant="caption" colour={isOver ? 'red' : 'secondary'}>
-            {describeFreePlaces(t, slot)}
+            {describeRemainingCapacity(t, slot)}
           </Text>
         )}
       </View>

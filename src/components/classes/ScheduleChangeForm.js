@@ -11,6 +11,7 @@ import {
   pickSchedule,
 } from '../../services/schedules';
 import { scheduleChangeSchema } from '../../services/schemas/classes';
+import { getLaterDate } from '../../utils/dates';
 import { DateTimeField } from '../form/DateTimeField';
 import { FormScreen } from '../form/FormScreen';
 import { Card } from '../ui/Card';
@@ -46,7 +47,7 @@ export function ScheduleChangeForm({ slot }) {
   const formatClassName = useClassNameFormatter();
   const changeSchedule = useChangeSchedule();
   const closeWithToast = useCloseWithToast('classes.schedule.done');
-  const effectiveDate = today > slot.fromDate ? today : slot.fromDate;
+  const effectiveDate = getLaterDate(slot.fromDate, today);
   const schedule = pickSchedule(getScheduleOnDate(slot, effectiveDate));
   const form = useSchemaForm(scheduleChangeSchema, { slot: schedule, effectiveDate });
   return (

@@ -7,19 +7,19 @@ import { SelectField } from '../form/SelectField';
 import { Card } from '../ui/Card';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SessionPreview } from './SessionPreview';
-import { TimeAndPlaceFields } from './TimeAndPlaceFields';
+import { TimeAndLocationFields } from './TimeAndLocationFields';
 
-/** Returns the times and place of `slot`, or the defaults when there is none. */
-export function getDefaultTimeAndPlace(slot = { startTime: '17:00', endTime: '18:00' }) {
+/** Returns the times and location of `slot`, or the defaults when there is none. */
+export function getDefaultTimeAndLocation(slot = { startTime: '17:00', endTime: '18:00' }) {
   return { startTime: slot.startTime, endTime: slot.endTime, location: slot.location ?? '' };
 }
 
-/** Returns a new slot's form values: weekly from `today`, at the time and place of `otherSlot`. */
+/** Returns a new slot's form values: weekly from `today`, at the time and location of `otherSlot`. */
 export function createSlotDefaults(today, otherSlot) {
   return {
     weekday: getWeekday(today),
     intervalWeeks: 1,
-    ...getDefaultTimeAndPlace(otherSlot),
+    ...getDefaultTimeAndLocation(otherSlot),
     fromDate: today,
     toDate: null,
   };
@@ -51,7 +51,7 @@ export function ScheduleFields() {
         options={WEEKDAYS.map((value) => ({ value, label: formatWeekday(value) }))}
         isRequired
       />
-      <TimeAndPlaceFields prefix="slot." />
+      <TimeAndLocationFields prefix="slot." />
       <IntervalField />
     </>
   );

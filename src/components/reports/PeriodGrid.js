@@ -5,6 +5,7 @@ import { createStyleHook } from '../../hooks/theme';
 import { useTranslation } from '../../hooks/translation';
 import { formatCalendarPeriod } from '../../i18n/reportLabels';
 import { RADII } from '../../theme/metrics';
+import { getYear } from '../../utils/dates';
 import { getCalendarRange } from '../../utils/periods';
 import { capitalizeText } from '../../utils/text';
 import { Columns } from '../ui/Columns';
@@ -16,9 +17,9 @@ const PERIODS_PER_PAGE = 12;
 
 /** Returns a tile's title and caption. */
 function formatTile({ t, formatDate }, type, { startDate, endDate }) {
-  const year = startDate.slice(0, 4);
+  const year = getYear(startDate);
   if (type === 'month') return [capitalizeText(formatDate(startDate, 'monthName')), year];
-  if (type === 'season') return [year, t('stats.period.until', { end: endDate.slice(0, 4) })];
+  if (type === 'season') return [year, t('stats.period.until', { end: getYear(endDate) })];
   const end = formatDate(endDate, 'short');
   return [formatDate(startDate, 'short'), t('stats.period.until', { end })];
 }

@@ -11,7 +11,7 @@ import { CountTiles } from './CountTiles';
 import { FieldSheet } from './FieldSheet';
 import { FreeLimitCard } from './FreeLimitCard';
 import { ImportButton } from './ImportButton';
-import { createDoubtSection, createErrorSection, createMemberSection } from './lineSections';
+import { createAmbiguitySection, createErrorSection, createMemberSection } from './lineSections';
 import { ReadingOptions } from './ReadingOptions';
 import { RegisterOptions } from './RegisterOptions';
 import { SectionedList } from './SectionedList';
@@ -29,7 +29,7 @@ function Preview({ source: { fileName, sheets }, baseline, initialSlotId, onImpo
     t('rosterImport.rowCount', { count: roster.table.rows.length }),
   );
   const sections = [
-    createDoubtSection(t, draft),
+    createAmbiguitySection(t, draft),
     createColumnSection(t, roster, setSelectedColumn),
     createErrorSection(t, roster.errors),
     createMemberSection(t, { id: 'new', accent: 'green', rows: plan.newRows }),

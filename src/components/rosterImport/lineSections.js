@@ -56,25 +56,25 @@ export function createErrorSection(t, errors) {
   };
 }
 
-function formatDoubt(t, { line, match: { doubt, person } }) {
+function formatAmbiguity(t, { line, match: { ambiguity, person } }) {
   const origin = person.stored ? 'stored' : 'file';
   const params = { name: formatFullName(person.member), line: person.line };
   return joinDetails(
     t('rosterImport.line', { line }),
-    t(`rosterImport.doubts.${doubt}.${origin}`, params),
+    t(`rosterImport.doubts.${ambiguity}.${origin}`, params),
   );
 }
 
-export function createDoubtSection(t, { plan, linesAddedAsNew, toggleAddedAsNew }) {
+export function createAmbiguitySection(t, { plan, linesAddedAsNew, toggleAddedAsNew }) {
   return {
     id: 'doubts',
     title: t('rosterImport.doubts.title'),
     hint: t('rosterImport.doubts.hint'),
-    rows: plan.doubtfulRows,
+    rows: plan.ambiguousRows,
     renderRow: (row) => (
       <SwitchRow
         title={t('rosterImport.doubts.addAsNew', { name: formatFullName(row.member) })}
-        subtitle={formatDoubt(t, row)}
+        subtitle={formatAmbiguity(t, row)}
         isOn={linesAddedAsNew.includes(row.line)}
         onChange={() => toggleAddedAsNew(row.line)}
       />

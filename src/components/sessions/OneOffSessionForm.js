@@ -6,7 +6,7 @@ import { useActivityMemberIds } from '../../hooks/activities';
 import { useSchemaForm } from '../../hooks/forms';
 import { useTranslation } from '../../hooks/translation';
 import { oneOffSessionSchema } from '../../services/schemas/classes';
-import { TimeAndPlaceFields } from '../classes/TimeAndPlaceFields';
+import { TimeAndLocationFields } from '../classes/TimeAndLocationFields';
 import { DateTimeField } from '../form/DateTimeField';
 import { FormScreen } from '../form/FormScreen';
 import { SelectField } from '../form/SelectField';
@@ -59,7 +59,7 @@ export function OneOffSessionForm({
               isRequired
             />
             <DateTimeField name="date" label={t('calendar.oneOff.date')} isRequired />
-            <TimeAndPlaceFields />
+            <TimeAndLocationFields />
           </Card>
           <RowGroup>
             <ListRow

@@ -1,6 +1,6 @@
 import { addDays } from '../../utils/dates';
 import { normalizeSearchText } from '../../utils/text';
-import { findWinningChoice } from './scoring';
+import { findMoreFrequentChoice } from './scoring';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'];
 
@@ -60,7 +60,7 @@ function splitDate(text) {
   return { yearDigits, numbers, order: isYearFirst ? 'monthFirst' : null };
 }
 
-export function isSpelledDate(text) {
+export function isDateText(text) {
   return splitDate(text) !== null;
 }
 
@@ -79,9 +79,9 @@ function classifyDate(text) {
  * reads both ways, if there is one.
  */
 export function detectDateOrder(texts) {
-  const classes = texts.map(classifyDate);
-  const order = findWinningChoice(classes, DATE_ORDERS);
-  return { order, ambiguousText: order ? undefined : texts[classes.indexOf('either')] };
+  const classifications = texts.map(classifyDate);
+  const order = findMoreFrequentChoice(classifications, DATE_ORDERS);
+  return { order, ambiguousText: order ? undefined : texts[classifications.indexOf('either')] };
 }
 
 /**

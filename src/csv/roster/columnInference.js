@@ -1,18 +1,18 @@
-import { isSpelledDate } from './birthDates';
+import { isDateText } from './birthDates';
 import { hasSeveralWords } from './columnSelection';
 import { isCommonFirstName } from './commonFirstNames';
 import { isUpperCaseWord, splitNameWords } from './names';
 import { containsPhoneNumber } from './phones';
-import { findBest, isMajority } from './scoring';
+import { findTopScoringItem, isMajority } from './scoring';
 import { isSexWord } from './sexes';
 
 // A bare run of digits may as well be a licence number.
-const isWrittenAsPhone = (text) => /^[+(0]|\d[ .-]\d/.test(text) && containsPhoneNumber(text);
+const isFormattedPhone = (text) => /^[+(0]|\d[ .-]\d/.test(text) && containsPhoneNumber(text);
 
 const VALUE_TESTS = {
   email: (text) => text.includes('@'),
-  birthDate: isSpelledDate,
-  phone: isWrittenAsPhone,
+  birthDate: isDateText,
+  phone: isFormattedPhone,
   sex: isSexWord,
 };
 
@@ -33,7 +33,7 @@ function countCommonFirstNames({ samples }) {
 const isUpperCaseColumn = (column) => isMajority(column.samples, isUpperCaseWord);
 
 /** Tells a list of people from any other table of words. */
-function looksLikePeople(textColumns) {
+function isListOfPeople(textColumns) {
   const hasTwoCapitalizedWords = (sample) =>
     splitNameWords(sample).filter((word) => /^\p{Lu}/u.test(word)).length > 1;
   return (
@@ -45,10 +45,10 @@ function looksLikePeople(textColumns) {
 
 function inferNameFields(textColumns) {
   const [leftColumn, rightColumn] = textColumns;
-  if (!leftColumn || !looksLikePeople(textColumns)) return [];
+  if (!leftColumn || !isListOfPeople(textColumns)) return [];
   if (!rightColumn) return hasSeveralWords(leftColumn) ? [[leftColumn, 'fullName']] : [];
   if (hasSeveralWords(leftColumn)) return [[leftColumn, 'fullName']];
-  const firstNameColumn = findBest([rightColumn, leftColumn], (column) => [
+  const firstNameColumn = findTopScoringItem([rightColumn, leftColumn], (column) => [
     !isUpperCaseColumn(column),
     countCommonFirstNames(column),
   ]);

@@ -26,8 +26,8 @@ function resolveNameColumns(columns) {
   const isOnlyMemberName =
     hasValues(fullName) &&
     fullName.kind !== 'person' &&
-    fullName.namesMember &&
-    !parts.some((part) => part.namesMember);
+    fullName.hasMemberWord &&
+    !parts.some((part) => part.hasMemberWord);
   if (parts.length === 2) return isOnlyMemberName ? { fullName } : { firstName, lastName };
   if (hasValues(fullName)) {
     if (parts.length === 0 || containsValuesOf(fullName, parts[0])) return { fullName };

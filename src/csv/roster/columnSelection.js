@@ -1,5 +1,5 @@
 import { FULL_NAME_KINDS } from './headings';
-import { findBest, isMajority } from './scoring';
+import { findTopScoringItem, isMajority } from './scoring';
 
 export function filterByKind(columns, ...kinds) {
   return columns.filter((column) => kinds.includes(column.kind));
@@ -7,9 +7,9 @@ export function filterByKind(columns, ...kinds) {
 
 /** Prefers a column with values, "Child's DOB" to "DOB", and "Prénom 1" to "Prénom 2". */
 export function findBestColumn(columns, ...kinds) {
-  return findBest(filterByKind(columns, ...kinds), (column) => [
+  return findTopScoringItem(filterByKind(columns, ...kinds), (column) => [
     column.samples.length > 0,
-    column.namesMember === true,
+    column.hasMemberWord === true,
     -column.ordinal,
     -column.rank,
   ]);

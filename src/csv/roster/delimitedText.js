@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { HEADER_SEARCH_ROW_COUNT, scoreHeaderRow } from './headings';
 import { assertLineCount, createRosterError, MAX_LINE_COUNT } from './limits';
-import { findBest } from './scoring';
+import { findTopScoringItem } from './scoring';
 
 // A tie goes to the earliest, so that a single "Last, First" column stays whole.
 const DELIMITERS = ['\t', ';', ','];
@@ -28,7 +28,10 @@ function scoreDelimiter(text, delimiter) {
 function detectDelimiter(text) {
   const [firstLine] = text.split('\n', 1);
   const declaredDelimiter = DELIMITER_DECLARATION_PATTERN.exec(firstLine)?.[1];
-  return declaredDelimiter ?? findBest(DELIMITERS, (delimiter) => scoreDelimiter(text, delimiter));
+  return (
+    declaredDelimiter ??
+    findTopScoringItem(DELIMITERS, (delimiter) => scoreDelimiter(text, delimiter))
+  );
 }
 
 // papaparse sees a quoted value only where the quote directly follows the delimiter.

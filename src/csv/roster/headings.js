@@ -89,15 +89,15 @@ function recognizeWords(words) {
   const { role, roleLabel } = roleWords.find(({ word }) => words.includes(word)) ?? {};
   const key = significantWords.filter((word) => !isQualifier(word)).join('');
   const synonym = key ? synonymByKey.get(key) : findImpliedSynonym(words, Boolean(role));
-  const namesMember = !role && words.some((word) => memberWords.has(word));
-  return synonym ? { ...synonym, ordinal, role, roleLabel, namesMember } : null;
+  const hasMemberWord = !role && words.some((word) => memberWords.has(word));
+  return synonym ? { ...synonym, ordinal, role, roleLabel, hasMemberWord } : null;
 }
 
 /**
  * Returns what `heading` says about its column, or null:
  * - `kind`: a key of HEADING_SYNONYMS, or `person` if it only says whose column it is;
  * - `rank`, lower for a better synonym, and `ordinal`, the 2 of "Parent 2";
- * - `role` and `roleLabel` if it is someone else's, `namesMember` if it says that it is the member's.
+ * - `role` and `roleLabel` if it is someone else's, `hasMemberWord` if it says that it is the member's.
  */
 export function recognizeHeading(heading) {
   if (heading === '' || heading.length > MAX_HEADING_LENGTH) return null;

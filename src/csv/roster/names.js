@@ -1,5 +1,5 @@
 import { isCommonFirstName } from './commonFirstNames';
-import { findWinningChoice, isMajority } from './scoring';
+import { findMoreFrequentChoice, isMajority } from './scoring';
 
 const NAME_ORDERS = ['firstLast', 'lastFirst'];
 
@@ -70,7 +70,7 @@ function splitByOrder(words, order) {
   return splitAtIndex(words, words.findIndex(startsSurname), order);
 }
 
-function voteByFirstName(words) {
+function inferOrderFromFirstName(words) {
   if (words.length < 2) return null;
   const startsWithFirstName = isCommonFirstName(words[0]);
   if (startsWithFirstName === isCommonFirstName(words.at(-1))) return null;
@@ -84,9 +84,9 @@ export function detectNameStyle({ kind, samples }) {
   const hasUpperCaseSurnames = isMajority(ordersByCapitals, Boolean);
   const isAllUpperCase = isMajority(names, (words) => words.every(isUpperCaseWord));
   const order =
-    findWinningChoice(hasUpperCaseSurnames ? ordersByCapitals : [], NAME_ORDERS) ??
+    findMoreFrequentChoice(hasUpperCaseSurnames ? ordersByCapitals : [], NAME_ORDERS) ??
     ORDER_BY_HEADING_KIND[kind] ??
-    findWinningChoice(names.map(voteByFirstName), NAME_ORDERS) ??
+    findMoreFrequentChoice(names.map(inferOrderFromFirstName), NAME_ORDERS) ??
     (isAllUpperCase || kind === 'lastName' ? 'lastFirst' : 'firstLast');
   return { order, hasUpperCaseSurnames };
 }

@@ -1,4 +1,4 @@
-const MAX_CELL_LENGTH = 200;
+const MAX_PHONE_TEXT_LENGTH = 200;
 const MIN_FULL_NUMBER_DIGIT_COUNT = 9;
 const LIST_SEPARATOR_PATTERN = /[/;,|\n]|\s(?:-|ou|or|et|and)\s/;
 const LABELLED_NUMBER_PATTERN = /^(\D*?[\s:])?([+(]*\d[\d\s.()-]*\d)([\s(]\D*)?$/;
@@ -22,7 +22,7 @@ function replaceSeparators(text) {
  * Text that holds no number is returned as the `phone`, for validation to reject.
  */
 export function readPhone(text) {
-  if (text.length > MAX_CELL_LENGTH) return { phone: text, label: '' };
+  if (text.length > MAX_PHONE_TEXT_LENGTH) return { phone: text, label: '' };
   const visibleText = text.replace(DIRECTION_MARK_PATTERN, '').replace(/^'/, '');
   const entries = visibleText.split(LIST_SEPARATOR_PATTERN).filter(containsPhoneNumber);
   const entry = entries.length > 1 ? entries[0].trim() : visibleText;

@@ -7,7 +7,7 @@ function isHigherScore(score, otherScore) {
  * Returns the first of `items` that has the highest `getScore(item)`. A score is an array of numbers
  * and booleans, most significant first.
  */
-export function findBest(items, getScore) {
+export function findTopScoringItem(items, getScore) {
   let best;
   for (const item of items) {
     const score = getScore(item);
@@ -21,10 +21,10 @@ export function isMajority(values, predicate) {
   return values.filter((value) => predicate(value)).length > values.length / 2;
 }
 
-/** Returns whichever of the two `choices` occurs more often in `votes`, or null on a tie. */
-export function findWinningChoice(votes, choices) {
+/** Returns whichever of the two `choices` occurs more often in `values`, or null on a tie. */
+export function findMoreFrequentChoice(values, choices) {
   const [firstCount, secondCount] = choices.map(
-    (choice) => votes.filter((vote) => vote === choice).length,
+    (choice) => values.filter((vote) => vote === choice).length,
   );
   if (firstCount === secondCount) return null;
   return firstCount > secondCount ? choices[0] : choices[1];

@@ -2,13 +2,13 @@ import { inferFields, inferValueField } from './columnInference';
 import { hasNameFields, mapHeadingsToFields } from './columnMapping';
 import { createColumns, listSamples } from './columns';
 import { HEADER_SEARCH_ROW_COUNT, scoreHeaderRow } from './headings';
-import { findBest } from './scoring';
+import { findTopScoringItem } from './scoring';
 
 const countFilledCells = (row) => row.cells.filter(Boolean).length;
 
 function findRecognizedHeader(rows) {
   // A title such as "Élèves" loses a tie against a row that has several cells.
-  const bestRow = findBest(rows.slice(0, HEADER_SEARCH_ROW_COUNT), (row) => [
+  const bestRow = findTopScoringItem(rows.slice(0, HEADER_SEARCH_ROW_COUNT), (row) => [
     scoreHeaderRow(row.cells),
     countFilledCells(row) > 1,
   ]);
@@ -54,7 +54,7 @@ export function findTable(sheet, { hasHeader, fieldByColumnIndex = {} } = {}) {
 export function findRosterSheetIndex(sheets) {
   if (sheets.length === 1) return 0;
   const tables = sheets.map((sheet) => findTable(sheet));
-  const bestTable = findBest(tables, ({ columns, isHeaderRecognized, rows }) => [
+  const bestTable = findTopScoringItem(tables, ({ columns, isHeaderRecognized, rows }) => [
     rows.length > 0,
     hasNameFields(columns),
     isHeaderRecognized,

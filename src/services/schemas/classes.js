@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {
   colourSchema,
+  createDateOrderCheck,
   createOptionalTextSchema,
   dateSchema,
   idSchema,
@@ -18,7 +19,7 @@ export const timetableDateSchema = dateSchema.refine(
   'classes.validation.year',
 );
 
-const TIME_AND_PLACE_FIELDS = {
+const TIME_AND_LOCATION_FIELDS = {
   startTime: timeSchema,
   endTime: timeSchema,
   location: createOptionalTextSchema(60),
@@ -26,7 +27,7 @@ const TIME_AND_PLACE_FIELDS = {
 const SCHEDULE_FIELDS = {
   weekday: z.int().min(1).max(7),
   intervalWeeks: z.literal([1, 2]).default(1),
-  ...TIME_AND_PLACE_FIELDS,
+  ...TIME_AND_LOCATION_FIELDS,
 };
 const SLOT_DATE_FIELDS = {
   fromDate: timetableDateSchema,
@@ -37,13 +38,6 @@ const timeOrderCheck = z.refine(({ startTime, endTime }) => endTime > startTime,
   path: ['endTime'],
   error: 'common.validation.endTime',
 });
-
-function createDateOrderCheck(startField, endField) {
-  return z.refine((value) => value[endField] === null || value[endField] >= value[startField], {
-    path: [endField],
-    error: 'common.validation.endDate',
-  });
-}
 
 const slotDateOrderCheck = createDateOrderCheck('fromDate', 'toDate');
 
@@ -92,7 +86,7 @@ export const oneOffSessionSchema = z
   .object({
     activityId: idSchema,
     date: timetableDateSchema,
-    ...TIME_AND_PLACE_FIELDS,
+    ...TIME_AND_LOCATION_FIELDS,
     memberIds: makeOptional(z.array(idSchema)),
   })
   .check(timeOrderCheck);

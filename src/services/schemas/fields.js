@@ -44,3 +44,11 @@ export const phoneSchema = normalizedPhoneSchema.regex(
   /^[+ .]*\d[\d+ .]*$/,
   'common.validation.phone',
 );
+
+/** Returns an object check that `endField` is null, or on or after `startField`. */
+export function createDateOrderCheck(startField, endField) {
+  return z.refine((value) => value[endField] === null || value[endField] >= value[startField], {
+    path: [endField],
+    error: 'common.validation.endDate',
+  });
+}

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {
+  createDateOrderCheck,
   createOptionalTextSchema,
   createRequiredTextSchema,
   dateSchema,
@@ -59,10 +60,7 @@ export const exemptionSchema = z
     scope: z.enum(EXEMPTION_SCOPES),
     note: createOptionalTextSchema(500),
   })
-  .refine((exemption) => exemption.endDate >= exemption.startDate, {
-    path: ['endDate'],
-    error: 'common.validation.endDate',
-  });
+  .check(createDateOrderCheck('startDate', 'endDate'));
 
 export const observationSchema = z.object({
   date: dateSchema,

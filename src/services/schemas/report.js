@@ -5,14 +5,11 @@ import {
   FILTER_NAMES,
   ROW_TYPES,
 } from '../../config/reports';
-import { dateSchema, idSchema, makeOptional, nameSchema } from './fields';
+import { createDateOrderCheck, dateSchema, idSchema, makeOptional, nameSchema } from './fields';
 
 export const customPeriodSchema = z
   .object({ type: z.literal('custom'), startDate: dateSchema, endDate: dateSchema })
-  .refine((period) => period.endDate >= period.startDate, {
-    path: ['endDate'],
-    error: 'common.validation.endDate',
-  });
+  .check(createDateOrderCheck('startDate', 'endDate'));
 
 const periodSchema = z.union([
   z.object({ type: z.enum(CALENDAR_PERIOD_TYPES), offset: z.literal([0, -1]) }),

@@ -1,6 +1,7 @@
 import { useToday } from '../../../hooks/clock';
 import { useTranslation } from '../../../hooks/translation';
 import { SEXES } from '../../../services/schemas/member';
+import { getYear } from '../../../utils/dates';
 import { DateTimeField } from '../../form/DateTimeField';
 import { FieldRow } from '../../form/Field';
 import { SelectField } from '../../form/SelectField';
@@ -30,7 +31,7 @@ function FormSection({ title, children }) {
 /** Every field of the member form. `member` is the stored member, when editing. */
 export function MemberFields({ member }) {
   const { t } = useTranslation();
-  const currentYear = Number(useToday().slice(0, 4));
+  const currentYear = getYear(useToday());
   const sexOptions = [
     { value: null, label: t('common.notSet') },
     ...SEXES.map((sex) => ({ value: sex, label: t(`members.sexes.${sex}`) })),

@@ -3,6 +3,7 @@ import { ABSENT_STATUSES } from '../../../config/attendance';
 import { useTranslation } from '../../../hooks/translation';
 import { describeAttendanceRecord } from '../../../i18n/memberProfile';
 import { STATUS_APPEARANCE } from '../../../theme/statusAppearance';
+import { getYear } from '../../../utils/dates';
 import { capitalizeText } from '../../../utils/text';
 import { Badge } from '../../ui/Badge';
 import { ListRow } from '../../ui/ListRow';
@@ -13,7 +14,7 @@ export function HistoryRow({ record, today, onOpenAbsence }) {
   const { t, formatDate } = translator;
   const { date, status, sessionStatus, sessionKey } = record;
   const dateText = capitalizeText(
-    formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayShort' : 'medium'),
+    formatDate(date, getYear(date) === getYear(today) ? 'dayShort' : 'medium'),
   );
   const statusText = t(`common.statusShort.${status}`);
   const details = describeAttendanceRecord(translator, record);

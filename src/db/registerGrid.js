@@ -14,10 +14,3 @@ export function selectRegisterMembers(database, { slotId, date, memberIds }) {
     [JSON.stringify(memberIds), slotId, date],
   );
 }
-
-export function selectContactsOfMembers(database, memberIds) {
-  return database.all(
-    `SELECT * FROM emergencyContacts WHERE memberId IN ${JSON_LIST} ORDER BY rowid`,
-    [JSON.stringify(memberIds)],
-  );
-}

@@ -6,7 +6,7 @@ import { FieldRow } from '../form/Field';
 import { TextField } from '../form/TextField';
 
 /** The fields startTime, endTime and location, under `prefix`. A new start keeps the duration. */
-export function TimeAndPlaceFields({ prefix = '' }) {
+export function TimeAndLocationFields({ prefix = '' }) {
   const { t } = useTranslation();
   const { getValues, setValue } = useFormContext();
   const startTimeName = `${prefix}startTime`;
