@@ -12,7 +12,7 @@ import { enrolMembers } from './enrolments';
 import { finishRoll } from './rolls';
 import { cancelSession } from './sessions';
 import { createSlot } from './slots';
-import { listOverdueSessions } from './timetable';
+import { listOverdueSessions, listSessions } from './timetable';
 
 const getDates = (sessions) => sessions.map((session) => session.date);
 
@@ -114,4 +114,19 @@ describe('overdue rolls', () => {
 
     expect(await listOverdueSessions(context, { today: TODAY })).toEqual([]);
   });
+});
+
+test('orders simultaneous sessions as the class list orders their activities', async () => {
+  const { context } = await createSeasonFixture({ activity: { name: 'Judo U12' } });
+  for (const name of ['Judo U8', 'Éveil']) {
+    await seedClass(context, { names: [], activity: { name } });
+  }
+
+  const sessions = await listSessions(context, { startDate: TODAY, endDate: TODAY });
+
+  expect(sessions.map(({ activityName }) => activityName)).toEqual([
+    'Éveil',
+    'Judo U8',
+    'Judo U12',
+  ]);
 });

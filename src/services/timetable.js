@@ -4,7 +4,7 @@ import { selectSessions } from '../db/sessions';
 import { selectTimetableSlots } from '../db/timetable';
 import { addDays } from '../utils/dates';
 import { getSessionKey } from '../utils/sessionKey';
-import { compareText } from '../utils/text';
+import { compareNames, compareText } from '../utils/text';
 import { generateSessions } from './sessionGeneration';
 
 // A `range` is `{ startDate, endDate }`, with an optional `slotId` that narrows it to one class.
@@ -18,7 +18,7 @@ function compareSessions(first, second) {
   return (
     compareText(first.date, second.date) ||
     compareText(first.startTime, second.startTime) ||
-    compareText(first.activityName, second.activityName) ||
+    compareNames(first.activityName, second.activityName) ||
     compareText(first.key, second.key)
   );
 }
