@@ -19,7 +19,7 @@ export function selectMemberHistory(database, { memberId, limit = NO_LIMIT }) {
 export function selectMemberEnrolments(database, memberId) {
   return database.all(
     `SELECT slotId, enrolledAt, endedAt, weekday, startTime, endTime, location, intervalWeeks,
-       slots.deletedAt, activities.name AS activityName, colour
+       toDate, slots.deletedAt, activities.name AS activityName, colour
      FROM enrolments
      JOIN slots ON slots.id = slotId
      JOIN activities ON activities.id = activityId

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { saveEmergencyContact } from '../../src/services/emergencyContacts';
+import { endSlots } from '../../src/services/slots';
 import {
   createCompleteMemberFixture,
   createMemberFixture,
@@ -9,6 +10,8 @@ import {
 } from '../support/members';
 import { pickDateTime, pressControl, renderApp, typeText } from '../support/renderApp';
 import { TODAY } from '../support/testPlatform';
+import { seedClass } from '../support/testRegister';
+import { LAST_WEEK, SEASON_START } from '../support/timetable';
 
 async function openMemberRoute(fixture, path = '') {
   const app = await renderApp(fixture.context, `/members/${fixture.memberId}${path}`);
@@ -31,6 +34,28 @@ describe('Member Detail', () => {
     await pressControl('Unarchive');
 
     expect((await readProfile(fixture)).archived).toBe(false);
+  });
+
+  test('shows that a class of the member has ended', async () => {
+    const fixture = await createMemberFixture({ statuses: ['present'] });
+    await endSlots(fixture.context, { slotIds: [fixture.slotId], toDate: LAST_WEEK });
+
+    await openMemberRoute(fixture);
+
+    expect(await screen.findByText('Ended')).toBeOnTheScreen();
+  });
+
+  test('offers no enrolment in an ended class', async () => {
+    const fixture = await createMemberFixture();
+    const slot = { fromDate: SEASON_START, toDate: LAST_WEEK };
+    await seedClass(fixture.context, { names: [], activity: { name: 'Aikido' }, slot });
+    await seedClass(fixture.context, { names: [], activity: { name: 'Futsal' } });
+    await openMemberRoute(fixture);
+
+    await pressControl('Enrol');
+
+    expect(await screen.findByText('Futsal')).toBeOnTheScreen();
+    expect(screen.queryByText('Aikido')).not.toBeOnTheScreen();
   });
 
   test('shares the data export', async () => {

@@ -9,7 +9,7 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { ClassRow } from './ClassRow';
 
-/** Picks a class to enrol in, other than those of `excludedSlotIds`. */
+/** Picks a running class to enrol in, other than those of `excludedSlotIds`. */
 export function ClassChoiceSheet({ excludedSlotIds = [], onChoose, onClose }) {
   const { t } = useTranslation();
   const classesQuery = useClasses();
@@ -25,7 +25,7 @@ export function ClassChoiceSheet({ excludedSlotIds = [], onChoose, onClose }) {
   }
 
   function renderClasses(classes) {
-    const slots = classes.filter((slot) => !excludedSlotIds.includes(slot.id));
+    const slots = classes.filter((slot) => !slot.isEnded && !excludedSlotIds.includes(slot.id));
     return slots.length > 0 ? (
       <RowGroup>
         {slots.map((slot) => (
@@ -41,7 +41,7 @@ export function ClassChoiceSheet({ excludedSlotIds = [], onChoose, onClose }) {
     ) : (
       <>
         <Text colour="secondary">{t('members.classes.noneAvailable')}</Text>
-        <Button icon="add" label={t('members.classes.create')} onPress={openClassForm} />
+        <Button icon="add" label={t('classes.empty.action')} onPress={openClassForm} />
       </>
     );
   }

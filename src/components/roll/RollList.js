@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLayout } from '../../hooks/theme';
 import { useTranslation } from '../../hooks/translation';
+import { hasClass } from '../../services/sessions';
 import { SCREEN_MARGIN } from '../../theme/metrics';
 import { formatFullName, normalizeSearchText, splitSearchTerms } from '../../utils/text';
 import { Button } from '../ui/Button';
@@ -56,9 +57,9 @@ function EmptyRoster({ session, isEditable }) {
       title={t('roll.empty.title')}
       message={t('roll.empty.message')}
     >
-      {isEditable && session.slotId && (
+      {isEditable && hasClass(session) && (
         <Button
-          label={t('roll.empty.action')}
+          label={t('classes.enrol.title')}
           onPress={() => router.navigate(`/classes/${session.slotId}/enrol`)}
         />
       )}

@@ -16,7 +16,8 @@ export function ClassesSection({ member, onEnrol }) {
   const openSlotIds = enrolments.filter(({ endedAt }) => !endedAt).map(({ slotId }) => slotId);
   const enrolAction = { label: t('members.classes.enrol'), onPress: () => setIsChoosing(true) };
 
-  function describePeriod({ enrolledAt, endedAt }) {
+  function describePeriod({ enrolledAt, endedAt, toDate }) {
+    if (toDate !== null && toDate < today) return t('classes.end.badge');
     if (enrolledAt > today) {
       return t('members.classes.from', { date: formatDate(enrolledAt, 'short') });
     }
