@@ -1,6 +1,6 @@
 import { FREE_MEMBER_LIMIT } from '../src/config/subscription';
 import { setPasscode } from '../src/services/passcode';
-import { eraseRegister, hasRegister, openRegister } from '../src/services/register';
+import { eraseRegister, openRegister } from '../src/services/register';
 import { getPortrait } from './browser/portraits';
 import { seedClubWithPhotos } from './demo/seedClubWithPhotos';
 import { seedCrowdedClub } from './demo/seedCrowdedClub';
@@ -47,7 +47,7 @@ const SCENARIOS = {
  * keeps both, or loads the demo when there is no register.
  */
 export async function loadScenario(platform, scenarioName) {
-  if (scenarioName === null && (await hasRegister(platform))) return;
+  if (scenarioName === null && (await platform.sqlite.listDatabaseNames()).length > 0) return;
   const scenario = SCENARIOS[scenarioName ?? 'demo'];
   if (scenario === undefined) {
     throw new RangeError(

@@ -1,15 +1,13 @@
 import { useState } from 'react';
+import { SettingsPage } from '../../src/components/settings/SettingsPage';
 import { Button } from '../../src/components/ui/Button';
 import { ChoiceRow } from '../../src/components/ui/ChoiceRow';
-import { Header } from '../../src/components/ui/Header';
 import { JobProgress } from '../../src/components/ui/JobProgress';
 import { Notice } from '../../src/components/ui/Notice';
 import { RowGroup } from '../../src/components/ui/RowGroup';
-import { Screen } from '../../src/components/ui/Screen';
 import { Section } from '../../src/components/ui/Section';
 import { useExportAllData, useExportMembers, useExportTemplate } from '../../src/hooks/dataExport';
 import { useTranslation } from '../../src/hooks/translation';
-import { MAX_WIDTHS } from '../../src/theme/metrics';
 
 export default function ExportRoute() {
   const { t } = useTranslation();
@@ -32,11 +30,7 @@ export default function ExportRoute() {
   );
 
   return (
-    <Screen
-      header={<Header title={t('dataExport.title')} subtitle={t('dataExport.subtitle')} />}
-      footer={footer}
-      maxWidth={MAX_WIDTHS.form}
-    >
+    <SettingsPage title={t('dataExport.title')} subtitle={t('dataExport.subtitle')} footer={footer}>
       <Section title={t('dataExport.choose')}>
         <RowGroup role="radiogroup" aria-label={t('dataExport.choose')}>
           {Object.entries(kinds).map(([kind, { icon, accent }]) => (
@@ -60,6 +54,6 @@ export default function ExportRoute() {
         <Notice icon="lock-open" accent="amber" message={t('dataExport.notEncrypted')} />
       )}
       {selectedKind === 'all' && <Notice message={t('dataExport.notBackup')} />}
-    </Screen>
+    </SettingsPage>
   );
 }

@@ -7,7 +7,7 @@ const getDatabaseItem = (name) => DATABASE_ITEM_PREFIX + name;
 
 export const keyStore = {
   readKey: async () => localStorage.getItem(KEY_ITEM),
-  writeKey: async (keyHex) => localStorage.setItem(KEY_ITEM, keyHex),
+  writeKey: async (value) => localStorage.setItem(KEY_ITEM, value),
   deleteKey: async () => localStorage.removeItem(KEY_ITEM),
 };
 

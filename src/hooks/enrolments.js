@@ -19,7 +19,7 @@ export function useEnrolmentMutation(service) {
   const formatClassName = useClassNameFormatter();
   const runService = useServiceMutation(service, { isErrorHandled: isOverCapacityError });
 
-  function describeExcess(slot) {
+  function describeOverCapacity(slot) {
     const { enrolledCount, capacity } = slot;
     return t('classes.enrol.overCapacity', {
       name: formatClassName(slot),
@@ -35,7 +35,7 @@ export function useEnrolmentMutation(service) {
       icon: 'warning',
       accent: 'amber',
       title: t('classes.enrol.overCapacityTitle'),
-      message: result.error.params.slots.map(describeExcess).join('\n\n'),
+      message: result.error.params.slots.map(describeOverCapacity).join('\n\n'),
       confirmLabel: t('classes.enrol.overCapacityConfirm'),
     });
     return isConfirmed ? runService({ ...input, isOverCapacityConfirmed: true }) : result;

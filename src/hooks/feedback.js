@@ -31,6 +31,14 @@ export function useConfirmation() {
   };
 }
 
+/** Like useConfirmation, for a `{ title, message }` whose confirming button is Delete. */
+export function useDeletionConfirmation() {
+  const confirm = useConfirmation();
+  const { t } = useTranslation();
+  return (dialog) =>
+    confirm({ ...dialog, confirmLabel: t('common.actions.delete'), isDestructive: true });
+}
+
 /** Returns `showSuccess(key, params)`, which shows a translated toast. */
 export function useSuccessToast() {
   const dispatch = useDispatch();

@@ -1,7 +1,7 @@
 import { finishRoll } from '../services/rolls';
 import { formatFullName } from '../utils/text';
-import { useDialog, useSuccessToast } from './feedback';
-import { useCloseScreen } from './navigation';
+import { useCloseWithToast } from './closeWithToast';
+import { useDialog } from './feedback';
 import { usePlatform, useServiceMutation } from './services';
 import { useTranslation } from './translation';
 
@@ -34,8 +34,7 @@ export function useFinishRoll({ session, members }, markActions) {
   const { t } = useTranslation();
   const { haptics, logError } = usePlatform();
   const showDialog = useDialog();
-  const showSuccess = useSuccessToast();
-  const closeScreen = useCloseScreen();
+  const closeWithToast = useCloseWithToast('roll.saved');
   const runFinishRoll = useServiceMutation(finishRoll, {
     fallbackErrorKey: 'roll.errors.notFinished',
   });
@@ -55,7 +54,6 @@ export function useFinishRoll({ session, members }, markActions) {
     const { isSuccess } = await runFinishRoll({ sessionKey: session.key, absentMemberIds });
     if (!isSuccess) return;
     haptics.signalSuccess().catch(logError);
-    showSuccess('roll.saved');
-    closeScreen();
+    closeWithToast();
   };
 }

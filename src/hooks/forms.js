@@ -10,16 +10,16 @@ export function useSchemaForm(schema, defaultValues) {
   return useForm({ resolver: zodResolver(schema), defaultValues });
 }
 
-/** Asks before the screen closes while `hasChanges`. Returns a function that lifts the guard. */
+/** Asks before the screen closes while `hasChanges`. Returns a function that disables the guard. */
 export function useDiscardGuard(hasChanges) {
   const navigation = useNavigation();
   const confirm = useConfirmation();
   const { t } = useTranslation();
-  const isLiftedRef = useRef(false);
+  const isDisabledRef = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
     const canLeave =
-      isLiftedRef.current ||
+      isDisabledRef.current ||
       (await confirm({
         title: t('common.discard.title'),
         message: t('common.discard.message'),
@@ -30,7 +30,7 @@ export function useDiscardGuard(hasChanges) {
     if (canLeave) navigation.dispatch(data.action);
   });
 
-  return function liftGuard() {
-    isLiftedRef.current = true;
+  return function disableGuard() {
+    isDisabledRef.current = true;
   };
 }

@@ -7,7 +7,7 @@ import {
 } from '../services/labels';
 import { useServiceMutation, useServiceQuery } from './services';
 
-const isDuplicateLabel = (error) => error.code === DUPLICATE_LABEL_ERROR;
+export const isDuplicateLabel = (error) => error?.code === DUPLICATE_LABEL_ERROR;
 
 /** Reads the labels of `kind`, category or group, each with its `memberCount`. */
 export function useLabels(kind) {

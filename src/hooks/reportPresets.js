@@ -6,7 +6,7 @@ import {
   renamePreset,
   updatePreset,
 } from '../services/reportPresets';
-import { useConfirmation, useSuccessToast } from './feedback';
+import { useDeletionConfirmation, useSuccessToast } from './feedback';
 import { useReportActions, useReportDraft } from './reportDraft';
 import { useServiceMutation, useServiceQuery } from './services';
 import { useTranslation } from './translation';
@@ -59,14 +59,12 @@ export function useRenamePreset() {
 /** Returns a function that asks for confirmation, then deletes `preset`. */
 export function useDeletePreset() {
   const { t } = useTranslation();
-  const confirm = useConfirmation();
+  const confirmDeletion = useDeletionConfirmation();
   const runDeletePreset = usePresetMutation(deletePreset, 'stats.presets.deleted');
   return async (preset) => {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDeletion({
       title: t('stats.presets.deleteTitle', { name: preset.name }),
       message: t('stats.presets.deleteMessage'),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
     });
     if (isConfirmed) await runDeletePreset({ presetId: preset.id });
   };

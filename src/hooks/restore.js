@@ -19,7 +19,7 @@ const MUTATION_OPTIONS = {
 export function useRestoreFlow({ isRecovery }) {
   const { files, logError } = usePlatform();
   const restartApp = useRestartApp();
-  const pickMutation = useServiceMutation(pickBackupFile, MUTATION_OPTIONS);
+  const runPickFile = useServiceMutation(pickBackupFile, MUTATION_OPTIONS);
   const openJob = useJob(openBackup, MUTATION_OPTIONS);
   const restoreJob = useJob(restoreBackup, MUTATION_OPTIONS);
   const [{ file, backup, error }, setState] = useState({});
@@ -32,7 +32,7 @@ export function useRestoreFlow({ isRecovery }) {
   }, [file, files, logError]);
 
   async function pickFile() {
-    const result = await pickMutation();
+    const result = await runPickFile();
     if (result.data) setState({ file: result.data });
     else if (isBackupError(result.error)) setState({ error: result.error });
   }

@@ -78,7 +78,7 @@ function buildTable(translator, rows) {
         <tr>
           <th style="width: 8%">${t('common.status.present')}</th>
           <th style="width: 24%">${t('stats.filters.memberId')}</th>
-          <th style="width: 39%">${t('stats.classList.contacts')}</th>
+          <th style="width: 39%">${t('members.contacts.title')}</th>
           <th>${t('stats.classList.health')}</th>
         </tr>
       </thead>

@@ -11,10 +11,6 @@ import { deleteOrphanPhotos, recoverPendingPhoto } from './photos';
 
 const KEY_MISSING_ERROR = 'startup.errors.keyMissing';
 
-export async function hasRegister({ sqlite }) {
-  return (await sqlite.listDatabaseNames()).length > 0;
-}
-
 /**
  * Returns the stored key record, or stores a new one at first launch. A key store that throws fails
  * the launch, since a new key would make an existing database unreadable for good.

@@ -14,12 +14,12 @@ function RollMemberPicker({ roll: { session, members } }) {
   const closeScreen = useCloseScreen();
   const selection = useMemberSelection({ lockedIds: members.map((member) => member.id) });
   const memberIds = selection.selectedIds;
-  const liftGuard = useDiscardGuard(memberIds.length > 0);
+  const disableGuard = useDiscardGuard(memberIds.length > 0);
 
   async function addMembers() {
     const { isSuccess } = await addMembersToRoll({ sessionKey: session.key, memberIds });
     if (!isSuccess) return;
-    liftGuard();
+    disableGuard();
     closeScreen();
   }
 

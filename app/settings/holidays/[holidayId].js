@@ -3,7 +3,7 @@ import { DeleteRow } from '../../../src/components/form/DeleteRow';
 import { HolidayForm } from '../../../src/components/holidays/HolidayForm';
 import { QueryScreen } from '../../../src/components/ui/QueryState';
 import { useCloseWithToast } from '../../../src/hooks/closeWithToast';
-import { useConfirmation } from '../../../src/hooks/feedback';
+import { useDeletionConfirmation } from '../../../src/hooks/feedback';
 import { useSchemaForm } from '../../../src/hooks/forms';
 import { useDeleteHoliday, useHoliday, useUpdateHoliday } from '../../../src/hooks/holidays';
 import { useTranslation } from '../../../src/hooks/translation';
@@ -11,18 +11,16 @@ import { holidaySchema } from '../../../src/services/schemas/classes';
 
 function HolidayEditor({ holiday: { id: holidayId, ...holiday } }) {
   const { t } = useTranslation();
-  const confirm = useConfirmation();
+  const confirmDeletion = useDeletionConfirmation();
   const updateHoliday = useUpdateHoliday();
   const deleteHoliday = useDeleteHoliday();
   const closeWithToast = useCloseWithToast('calendar.holidays.deleted');
   const form = useSchemaForm(holidaySchema, holiday);
 
-  async function confirmDeletion() {
-    const isConfirmed = await confirm({
+  async function confirmAndDelete() {
+    const isConfirmed = await confirmDeletion({
       title: t('classes.deletion.title', { name: holiday.name }),
       message: t('calendar.holidays.deleteMessage'),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     // A form with changes would ask before it closes.
@@ -37,7 +35,7 @@ function HolidayEditor({ holiday: { id: holidayId, ...holiday } }) {
       form={form}
       onSave={(values) => updateHoliday({ holidayId, ...values })}
     >
-      <DeleteRow label={t('calendar.holidays.delete')} onPress={confirmDeletion} />
+      <DeleteRow label={t('calendar.holidays.delete')} onPress={confirmAndDelete} />
     </HolidayForm>
   );
 }

@@ -1,16 +1,14 @@
 import { router } from 'expo-router';
 import { HolidayRow } from '../../../src/components/holidays/HolidayRow';
+import { SettingsPage } from '../../../src/components/settings/SettingsPage';
 import { Button } from '../../../src/components/ui/Button';
 import { EmptyState } from '../../../src/components/ui/EmptyState';
-import { Header } from '../../../src/components/ui/Header';
 import { QueryState } from '../../../src/components/ui/QueryState';
 import { RowGroup } from '../../../src/components/ui/RowGroup';
-import { Screen } from '../../../src/components/ui/Screen';
 import { Section } from '../../../src/components/ui/Section';
 import { useToday } from '../../../src/hooks/clock';
 import { useHolidays } from '../../../src/hooks/holidays';
 import { useTranslation } from '../../../src/hooks/translation';
-import { MAX_WIDTHS } from '../../../src/theme/metrics';
 
 function HolidaySection({ holidays, isPast }) {
   const { t } = useTranslation();
@@ -54,11 +52,9 @@ export default function HolidaysRoute() {
   const { t } = useTranslation();
   const holidaysQuery = useHolidays();
   return (
-    <Screen
-      maxWidth={MAX_WIDTHS.form}
-      header={
-        <Header title={t('calendar.holidays.title')} subtitle={t('calendar.holidays.subtitle')} />
-      }
+    <SettingsPage
+      title={t('calendar.holidays.title')}
+      subtitle={t('calendar.holidays.subtitle')}
       footer={
         <Button
           icon="add"
@@ -70,6 +66,6 @@ export default function HolidaysRoute() {
       <QueryState query={holidaysQuery}>
         {(holidays) => <HolidayList holidays={holidays} />}
       </QueryState>
-    </Screen>
+    </SettingsPage>
   );
 }

@@ -1,6 +1,5 @@
 import { useRecordBackup, useShareBackup } from '../../hooks/backup';
-import { useSuccessToast } from '../../hooks/feedback';
-import { useCloseScreen } from '../../hooks/navigation';
+import { useCloseWithToast } from '../../hooks/closeWithToast';
 import { useTranslation } from '../../hooks/translation';
 import { InfoCard } from '../settings/InfoCard';
 import { SettingsPage } from '../settings/SettingsPage';
@@ -14,13 +13,10 @@ export function SaveConfirmation({ backup, ...pageProps }) {
   const { t } = useTranslation();
   const shareBackup = useShareBackup();
   const recordBackup = useRecordBackup();
-  const showSuccess = useSuccessToast();
-  const closeScreen = useCloseScreen();
+  const closeWithToast = useCloseWithToast('backup.share.recorded');
 
   async function confirmSaved() {
-    if (!(await recordBackup(backup)).isSuccess) return;
-    showSuccess('backup.share.recorded');
-    closeScreen();
+    if ((await recordBackup(backup)).isSuccess) closeWithToast();
   }
 
   const footer = (

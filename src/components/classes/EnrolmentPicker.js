@@ -43,14 +43,14 @@ export function EnrolmentPicker({ slots, isInitiallyAllSlots }) {
   const selection = useMemberSelection({ lockedIds: listSharedMemberIds(targetSlots) });
   const memberIds = selection.selectedIds;
   const count = memberIds.length;
-  const liftGuard = useDiscardGuard(count > 0);
+  const disableGuard = useDiscardGuard(count > 0);
   const closeWithToast = useCloseWithToast('classes.enrol.done', { count });
 
   async function saveEnrolments() {
     const slotIds = targetSlots.map(({ id }) => id);
     const { isSuccess } = await enrolMembers({ slotIds, memberIds, enrolledAt });
     if (!isSuccess) return;
-    liftGuard();
+    disableGuard();
     closeWithToast();
   }
 

@@ -28,7 +28,7 @@ export function FormScreen({
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const { isDirty } = useFormState({ control: form.control });
-  const liftGuard = useDiscardGuard(isDirty);
+  const disableGuard = useDiscardGuard(isDirty);
   const [isLeaving, setIsLeaving] = useState(false);
 
   const [submitForm] = useExclusiveAction(async (onSuccess) => {
@@ -42,7 +42,7 @@ export function FormScreen({
 
   function leaveScreen(data) {
     setIsLeaving(true);
-    liftGuard();
+    disableGuard();
     return onSaved ? onSaved(data) : closeScreen();
   }
 

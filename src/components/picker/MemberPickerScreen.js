@@ -29,7 +29,10 @@ function ListHeading({ members, selection }) {
   const memberIds = members.map((member) => member.id).filter((id) => !selection.isLocked(id));
   const action = memberIds.every(selection.isSelected)
     ? { label: t('classes.picker.selectNone'), onPress: () => selection.deselectMembers(memberIds) }
-    : { label: t('classes.picker.selectAll'), onPress: () => selection.selectMembers(memberIds) };
+    : {
+        label: t('members.selection.selectAll'),
+        onPress: () => selection.selectMembers(memberIds),
+      };
   return (
     <Section
       title={t('common.memberCount', { count: members.length })}
@@ -65,7 +68,7 @@ function NoMembersState({ onCreate, onImport }) {
       title={t('classes.picker.empty.title')}
       message={t('classes.picker.empty.message')}
     >
-      <Button icon="add" label={t('classes.picker.empty.action')} onPress={onCreate} />
+      <Button icon="add" label={t('members.empty.action')} onPress={onCreate} />
       {onImport && (
         <Button variant="secondary" label={t('classes.picker.import')} onPress={onImport} />
       )}
@@ -112,7 +115,7 @@ export function MemberPickerScreen({
   );
   const emptyState = isFiltered ? (
     <NoMatchState onClear={() => setFilters(NO_PICKER_FILTERS)}>
-      <Button icon="add" label={t('classes.picker.empty.action')} onPress={openMemberForm} />
+      <Button icon="add" label={t('members.empty.action')} onPress={openMemberForm} />
     </NoMatchState>
   ) : (
     <NoMembersState onCreate={openMemberForm} onImport={onImport} />

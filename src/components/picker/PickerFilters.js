@@ -19,7 +19,7 @@ export function PickerFilters({ filters, onChange }) {
       {filterEntries.map(([name, options]) => (
         <FilterChip
           key={name}
-          label={t(`classes.picker.filters.${name}`)}
+          label={t(`members.filters.${name}`)}
           options={options}
           value={filters[name]}
           onChange={(value) => onChange({ ...filters, [name]: value })}

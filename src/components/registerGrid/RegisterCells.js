@@ -39,7 +39,7 @@ export const NameCell = memo(function NameCell({ member, size }) {
   return (
     <Touchable
       onPress={() => router.navigate(`/members/${member.id}`)}
-      style={[styles.name, styles.ruled, { height: size }]}
+      style={[styles.name, styles.bottomBorder, { height: size }]}
     >
       <View style={styles.line}>
         <Text variant="caption" numberOfLines={1} style={styles.fill}>
@@ -61,7 +61,7 @@ export const DateCell = memo(function DateCell({ session, size }) {
   const [day, month] = formatDate(session.date, 'short').split(' ');
   return (
     <View aria-hidden style={[styles.date, styles[session.status], { width: size }]}>
-      <Text variant="link" style={session.status === 'cancelled' && styles.struck}>
+      <Text variant="link" style={session.status === 'cancelled' && styles.strikethrough}>
         {day}
       </Text>
       <Text variant="label" weight="regular" colour="secondary">
@@ -86,7 +86,12 @@ export const StatusCell = memo(function StatusCell({ member, session, dateLabel,
     <Touchable
       label={labels.join(', ')}
       onPress={() => openRoll(session)}
-      style={[styles.status, styles.ruled, styles[session.status], { width: size, height: size }]}
+      style={[
+        styles.status,
+        styles.bottomBorder,
+        styles[session.status],
+        { width: size, height: size },
+      ]}
     >
       {status && <StatusMark status={status} />}
     </Touchable>
@@ -100,8 +105,8 @@ const useStyles = createStyleHook(({ colours, accents }) => ({
   fill: { flex: 1 },
   date: { alignItems: 'center', paddingVertical: 6 },
   status: { alignItems: 'center', justifyContent: 'center' },
-  ruled: { borderBottomWidth: 1, borderColor: colours.border },
-  struck: { textDecorationLine: 'line-through' },
+  bottomBorder: { borderBottomWidth: 1, borderColor: colours.border },
+  strikethrough: { textDecorationLine: 'line-through' },
   scheduled: { backgroundColor: accents.amber.background },
   cancelled: { backgroundColor: accents.slate.tint },
 }));

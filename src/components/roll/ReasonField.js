@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../hooks/translation';
 import { REASON_MAX_LENGTH } from '../../services/rolls';
 import { Chip } from '../ui/Chip';
+import { ChipGroup } from '../ui/ChipGroup';
 import { Input } from '../ui/Input';
 
 const SUGGESTED_REASONS = ['sick', 'injured', 'family', 'schoolTrip'];
@@ -22,7 +23,7 @@ export function ReasonField({ value, onChange }) {
         maxLength={REASON_MAX_LENGTH}
         enterKeyHint="done"
       />
-      <View style={styles.suggestions}>
+      <ChipGroup>
         {suggestions.map((suggestion) => (
           <Chip
             key={suggestion}
@@ -31,12 +32,11 @@ export function ReasonField({ value, onChange }) {
             onPress={() => onChange(value === suggestion ? '' : suggestion)}
           />
         ))}
-      </View>
+      </ChipGroup>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: 6, marginBottom: -4 },
-  suggestions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

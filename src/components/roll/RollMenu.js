@@ -1,16 +1,18 @@
 import { router } from 'expo-router';
 import { useCloseWithToast } from '../../hooks/closeWithToast';
-import { useConfirmation } from '../../hooks/feedback';
+import { useConfirmation, useDeletionConfirmation } from '../../hooks/feedback';
 import { useSavedMarkCount } from '../../hooks/marks';
 import { useResetRoll } from '../../hooks/rolls';
 import { useCancelSession, useDeleteSession, useReinstateSession } from '../../hooks/sessions';
 import { useTranslation } from '../../hooks/translation';
+import { canResetRoll } from '../../services/rollRules';
 import { hasClass } from '../../services/sessions';
 import { MenuButton } from '../ui/MenuButton';
 
 export function RollMenu({ session, isEditable }) {
   const { t } = useTranslation();
   const confirm = useConfirmation();
+  const confirmDeletion = useDeletionConfirmation();
   const resetRoll = useResetRoll();
   const cancelSession = useCancelSession();
   const reinstateSession = useReinstateSession();
@@ -19,9 +21,6 @@ export function RollMenu({ session, isEditable }) {
   const sessionKey = session.key;
   const markCount = useSavedMarkCount(sessionKey);
   const isCancelled = session.status === 'cancelled';
-  const isStarted = markCount > 0 || session.status === 'done';
-  // A reset would leave a deleted class with a roll to take, so its sessions offer Delete instead.
-  const canReset = isStarted && !isCancelled && session.slotDeletedAt === null;
 
   async function confirmReset() {
     const isConfirmed = await confirm({
@@ -33,13 +32,11 @@ export function RollMenu({ session, isEditable }) {
     if (isConfirmed) await resetRoll({ sessionKey });
   }
 
-  async function confirmDeletion() {
+  async function confirmAndDelete() {
     const messageKey = markCount > 0 ? 'calendar.deletion.marks' : 'calendar.deletion.noMarks';
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDeletion({
       title: t('calendar.deletion.title'),
       message: t(messageKey, { count: markCount }),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     const { isSuccess } = await deleteSession({ sessionKey });
@@ -78,7 +75,7 @@ export function RollMenu({ session, isEditable }) {
           accent: 'amber',
           onPress: () => cancelSession({ sessionKey }),
         },
-    canReset && {
+    canResetRoll(session, markCount) && {
       label: t('roll.reset.action'),
       icon: 'arrow-undo',
       accent: 'red',
@@ -88,7 +85,7 @@ export function RollMenu({ session, isEditable }) {
       label: t('calendar.deletion.action'),
       icon: 'trash',
       accent: 'red',
-      onPress: confirmDeletion,
+      onPress: confirmAndDelete,
     },
   ];
   return <MenuButton title={session.activityName} items={items} />;

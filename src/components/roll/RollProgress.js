@@ -33,7 +33,7 @@ export function RollProgress({ sessionKey, memberCount }) {
           numberOfLines={isNarrow ? 2 : 1}
           style={styles.summary}
         >
-          <Text variant="link">{t('roll.here', { count: attendedCount })}</Text>
+          <Text variant="link">{t('roll.attended', { count: attendedCount })}</Text>
           {isNarrow ? '\n' : ' · '}
           {remainder}
         </Text>

@@ -3,19 +3,13 @@ import { useToday } from '../../hooks/clock';
 import { useMarkActions } from '../../hooks/marks';
 import { useRoll } from '../../hooks/rolls';
 import { useTranslation } from '../../hooks/translation';
+import { getRollMode, isRollEditable } from '../../services/rollRules';
 import { QueryScreen } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
 import { RollFooter } from './RollFooter';
 import { RollHeader } from './RollHeader';
 import { RollList } from './RollList';
 import { StatusSheet } from './StatusSheet';
-
-/** Returns cancelled, readOnly, correcting, future or open. */
-function getRollMode(session, { isCorrecting, today }) {
-  if (session.status === 'cancelled') return 'cancelled';
-  if (session.status === 'done') return isCorrecting ? 'correcting' : 'readOnly';
-  return session.date > today ? 'future' : 'open';
-}
 
 function LoadedRoll({ roll }) {
   const { session, members } = roll;
@@ -25,7 +19,7 @@ function LoadedRoll({ roll }) {
   const [sheetMemberId, setSheetMemberId] = useState(null);
   const sheetMember = members.find((member) => member.id === sheetMemberId);
   const mode = getRollMode(session, { isCorrecting, today });
-  const isEditable = mode !== 'cancelled' && mode !== 'readOnly';
+  const isEditable = isRollEditable(mode);
 
   return (
     <Screen

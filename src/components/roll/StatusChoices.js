@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useMark } from '../../hooks/marks';
 import { useLayout, useTheme } from '../../hooks/theme';
 import { useTranslation } from '../../hooks/translation';
+import { getClearedStatus } from '../../services/rollRules';
 import { RADII } from '../../theme/metrics';
 import { STATUS_APPEARANCE } from '../../theme/statusAppearance';
 import { Button } from '../ui/Button';
@@ -41,9 +42,6 @@ export function StatusChoices({ session, member, onChoose }) {
   // An earlier absence's reason does not carry over to Present.
   const presentReason =
     enteredReason === mark.reason && mark.status !== 'present' ? null : enteredReason;
-  // A finished roll stores the preset, since it no longer computes one.
-  const clearedStatus =
-    session.status === 'done' && member.exemption?.scope === 'full' ? 'exempt' : 'unmarked';
   const reasonChoices = STATUSES_WITH_REASON.map((status) => (
     <StatusChoice
       key={status}
@@ -70,7 +68,7 @@ export function StatusChoices({ session, member, onChoose }) {
         <Button
           variant="secondary"
           label={t('common.actions.clear')}
-          onPress={() => onChoose({ status: clearedStatus, reason: null })}
+          onPress={() => onChoose({ status: getClearedStatus(session, member), reason: null })}
         />
       </Columns>
     </>

@@ -13,8 +13,8 @@ import { Notice } from '../ui/Notice';
 import { RowGroup } from '../ui/RowGroup';
 import { Text } from '../ui/Text';
 
-// Lower than the follow-up threshold of Stats, so that the leader hears of a streak early.
-const MIN_MISSED_COUNT = 2;
+// Lower than MIN_ABSENCE_STREAK, so that a streak shows here before Stats lists it.
+const MIN_SHOWN_ABSENCE_STREAK = 2;
 
 function CallList({ targets }) {
   const { t } = useTranslation();
@@ -41,7 +41,10 @@ function CallList({ targets }) {
 export function StatusSheetHeader({ session, member, onClose }) {
   const { t } = useTranslation();
   const callTargets = useCallTargets(member.id);
-  const { data: missedCount } = useAbsenceStreak({ memberId: member.id, beforeDate: session.date });
+  const { data: absenceCount } = useAbsenceStreak({
+    memberId: member.id,
+    beforeDate: session.date,
+  });
   // A single contact needs only the button, unless a medical alert makes a call likely.
   const hasCallList = callTargets.length > (member.medicalAlert ? 0 : 1);
 
@@ -56,9 +59,9 @@ export function StatusSheetHeader({ session, member, onClose }) {
         <Avatar member={member} />
         <View style={styles.name}>
           <MemberName member={member} role="heading" />
-          {missedCount >= MIN_MISSED_COUNT && (
+          {absenceCount >= MIN_SHOWN_ABSENCE_STREAK && (
             <Text variant="caption" colour="secondary">
-              {t('members.missedSessions', { count: missedCount })}
+              {t('members.absenceStreak', { count: absenceCount })}
             </Text>
           )}
         </View>

@@ -42,7 +42,7 @@ export function ResultScreen({ result }) {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const { addedCount, knownCount, errors, skippedRows } = result;
-  const leftOutCount = errors.length + skippedRows.length;
+  const omittedCount = errors.length + skippedRows.length;
   const sections = [
     createErrorSection(t, errors),
     createMemberSection(t, { id: 'skipped', accent: 'amber', rows: skippedRows }),
@@ -62,8 +62,8 @@ export function ResultScreen({ result }) {
           title={t(`rosterImport.result.${addedCount > 0 ? 'added' : 'noneAdded'}`, {
             count: addedCount,
           })}
-          message={t(`rosterImport.result.${leftOutCount > 0 ? 'leftOut' : 'noneLeftOut'}`, {
-            count: leftOutCount,
+          message={t(`rosterImport.result.${omittedCount > 0 ? 'leftOut' : 'noneLeftOut'}`, {
+            count: omittedCount,
           })}
         />
         <CountTiles

@@ -61,19 +61,19 @@ function formatAmbiguity(t, { line, match: { ambiguity, person } }) {
   const params = { name: formatFullName(person.member), line: person.line };
   return joinDetails(
     t('rosterImport.line', { line }),
-    t(`rosterImport.doubts.${ambiguity}.${origin}`, params),
+    t(`rosterImport.ambiguities.${ambiguity}.${origin}`, params),
   );
 }
 
 export function createAmbiguitySection(t, { plan, linesAddedAsNew, toggleAddedAsNew }) {
   return {
     id: 'doubts',
-    title: t('rosterImport.doubts.title'),
-    hint: t('rosterImport.doubts.hint'),
+    title: t('rosterImport.ambiguities.title'),
+    hint: t('rosterImport.ambiguities.hint'),
     rows: plan.ambiguousRows,
     renderRow: (row) => (
       <SwitchRow
-        title={t('rosterImport.doubts.addAsNew', { name: formatFullName(row.member) })}
+        title={t('rosterImport.ambiguities.addAsNew', { name: formatFullName(row.member) })}
         subtitle={formatAmbiguity(t, row)}
         isOn={linesAddedAsNew.includes(row.line)}
         onChange={() => toggleAddedAsNew(row.line)}

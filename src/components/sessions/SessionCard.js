@@ -10,7 +10,7 @@ import { RollStatusBadge } from './RollStatusBadge';
 function describeHeadcount(t, { rollStatus, memberCount, countsByStatus }) {
   if (rollStatus !== 'done') return t('today.enrolled', { count: memberCount });
   const { attendedCount } = calculateAttendanceRate(countsByStatus);
-  return t('today.came', { count: attendedCount, total: memberCount });
+  return t('today.attended', { count: attendedCount, total: memberCount });
 }
 
 /** `session` is a summary from listSessionSummaries. `title` replaces the activity's name. */

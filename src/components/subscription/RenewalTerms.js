@@ -7,7 +7,7 @@ import { Text } from '../ui/Text';
 
 const LINKS = [
   { labelKey: 'subscription.actions.terms', path: '/settings/terms' },
-  { labelKey: 'subscription.actions.privacy', path: '/settings/privacy' },
+  { labelKey: 'settings.privacy.title', path: '/settings/privacy' },
 ];
 
 /** The disclosure and the links that both stores require beside a subscription's price. */

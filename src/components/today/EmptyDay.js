@@ -16,7 +16,7 @@ function FirstLaunch() {
       <FirstClassPrompt>
         <Button
           variant="secondary"
-          label={t('today.restore')}
+          label={t('startup.restore')}
           onPress={() => router.navigate('/settings/restore')}
         />
       </FirstClassPrompt>

@@ -31,7 +31,7 @@ export function Reminders({ today }) {
   const backupReminder = useBackupReminder();
   if (sessions.length === 0 && !backupReminder) return null;
   return (
-    <Section title={t('today.needsALook')}>
+    <Section title={t('today.reminders')}>
       <RowGroup>
         {sessions.length > 0 && <OverdueRow sessions={sessions} />}
         {backupReminder && (

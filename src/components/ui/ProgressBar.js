@@ -5,7 +5,7 @@ import { useTransitionStyle } from '../../hooks/transition';
 import { RADII } from '../../theme/metrics';
 
 /** `segments` are `{ accent, value }`, drawn in order as shares of `total`. */
-export function ProgressBar({ label, segments, total, style }) {
+export function ProgressBar({ label, segments, total }) {
   const styles = useStyles();
   const { accents } = useTheme();
   const transition = useTransitionStyle('width');
@@ -19,7 +19,7 @@ export function ProgressBar({ label, segments, total, style }) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round((100 * sum) / scale)}
-      style={[styles.track, style]}
+      style={styles.track}
     >
       {segments.map(({ accent, value }) => (
         <Animated.View

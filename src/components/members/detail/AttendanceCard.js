@@ -15,7 +15,7 @@ export function AttendanceCard({ countsQuery }) {
       <Card>
         <View>
           <Text variant="caption" weight="semibold" colour="secondary">
-            {t('members.rate.title')}
+            {t('stats.rate')}
           </Text>
           <View style={styles.figureRow}>
             <Text variant="figure">{formatPercentage(percentage)}</Text>

@@ -7,8 +7,8 @@ import { joinDetails } from '../../../utils/text';
 import { Badge } from '../../ui/Badge';
 import { IconSquare } from '../../ui/IconSquare';
 import { ListRow } from '../../ui/ListRow';
+import { RowWithButtons } from '../../ui/RowWithButtons';
 import { Touchable } from '../../ui/Touchable';
-import { RowWithButtons } from '../RowWithButtons';
 import { DetailSection } from './DetailSection';
 
 export const EXEMPTION_ACCENTS = { full: 'violet', partial: 'amber' };

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useConfirmation } from '../../../hooks/feedback';
+import { useDeletionConfirmation } from '../../../hooks/feedback';
 import { useDeleteLabel, useLabels, useReorderCategories } from '../../../hooks/labels';
 import { useTranslation } from '../../../hooks/translation';
 import { MAX_WIDTHS } from '../../../theme/metrics';
@@ -10,8 +10,8 @@ import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { QueryState } from '../../ui/QueryState';
 import { RowList } from '../../ui/RowList';
+import { RowWithButtons } from '../../ui/RowWithButtons';
 import { Screen } from '../../ui/Screen';
-import { RowWithButtons } from '../RowWithButtons';
 import { LABEL_APPEARANCE, LabelRow } from './LabelRow';
 import { LabelSheet } from './LabelSheet';
 
@@ -47,7 +47,7 @@ function MoveButtons({ categories, category }) {
 /** Manages the labels of `kind`: category or group. */
 export function LabelListScreen({ kind }) {
   const { t } = useTranslation();
-  const confirm = useConfirmation();
+  const confirmDeletion = useDeletionConfirmation();
   const labelsQuery = useLabels(kind);
   const deleteLabel = useDeleteLabel();
   // Null while the sheet is closed; `{}` for a new label.
@@ -56,11 +56,9 @@ export function LabelListScreen({ kind }) {
 
   async function confirmAndDelete({ id, name, memberCount }) {
     setSheet(null);
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDeletion({
       title: t('members.delete.namedTitle', { name }),
       message: t('members.labels.deleteMessage', { count: memberCount }),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
     });
     if (isConfirmed) await deleteLabel({ kind, id });
   }

@@ -2,9 +2,9 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { FormProvider } from 'react-hook-form';
 import { useExclusiveAction } from '../../../hooks/exclusiveAction';
 import { useSchemaForm } from '../../../hooks/forms';
-import { useSaveLabel } from '../../../hooks/labels';
+import { isDuplicateLabel, useSaveLabel } from '../../../hooks/labels';
 import { useTranslation } from '../../../hooks/translation';
-import { DUPLICATE_LABEL_ERROR, getDefaultGroupColour } from '../../../services/labels';
+import { getDefaultGroupColour } from '../../../services/labels';
 import { categorySchema, groupSchema } from '../../../services/schemas/labels';
 import { ColourField } from '../../form/ColourField';
 import { TextField } from '../../form/TextField';
@@ -24,7 +24,7 @@ function LabelForm({ kind, label, labelCount, onSaved }) {
     form.handleSubmit(async (values) => {
       const { isSuccess, data, error } = await saveLabel({ ...values, kind, id: label?.id });
       if (isSuccess) onSaved(data);
-      if (error?.code === DUPLICATE_LABEL_ERROR) form.setError('name', { message: error.code });
+      if (isDuplicateLabel(error)) form.setError('name', { message: error.code });
     }),
   );
 
@@ -39,7 +39,7 @@ function LabelForm({ kind, label, labelCount, onSaved }) {
         enterKeyHint="done"
         onSubmitEditing={() => submitForm()}
       />
-      {isGroup && <ColourField name="colour" label={t('members.labels.colour')} />}
+      {isGroup && <ColourField name="colour" label={t('classes.fields.colour')} />}
       <Button
         label={t(label ? 'common.actions.save' : 'members.labels.create')}
         onPress={submitForm}

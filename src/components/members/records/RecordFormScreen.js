@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useConfirmation, useSuccessToast } from '../../../hooks/feedback';
+import { useCloseWithToast } from '../../../hooks/closeWithToast';
+import { useDeletionConfirmation, useSuccessToast } from '../../../hooks/feedback';
 import { useCloseScreen } from '../../../hooks/navigation';
 import { useTranslation } from '../../../hooks/translation';
 import { formatFullName } from '../../../utils/text';
@@ -12,9 +13,10 @@ import { FormScreen } from '../../form/FormScreen';
  */
 export function RecordFormScreen({ textKey, member, record, form, onSave, onDelete, children }) {
   const { t } = useTranslation();
-  const confirm = useConfirmation();
+  const confirmDeletion = useDeletionConfirmation();
   const showSuccess = useSuccessToast();
   const closeScreen = useCloseScreen();
+  const closeWithToast = useCloseWithToast(`${textKey}.saved`);
   const [isDeleted, setIsDeleted] = useState(false);
 
   // Closing waits for the render that follows form.reset, which turns the discard guard off.
@@ -22,17 +24,10 @@ export function RecordFormScreen({ textKey, member, record, form, onSave, onDele
     if (isDeleted) closeScreen();
   }, [isDeleted, closeScreen]);
 
-  function finishSaving() {
-    showSuccess(`${textKey}.saved`);
-    closeScreen();
-  }
-
   async function confirmAndDelete() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDeletion({
       title: t(`${textKey}.deleteTitle`),
       message: t(`${textKey}.deleteMessage`),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     const { isSuccess } = await onDelete({ id: record.id });
@@ -48,7 +43,7 @@ export function RecordFormScreen({ textKey, member, record, form, onSave, onDele
       subtitle={formatFullName(member)}
       form={form}
       onSave={(values) => onSave({ ...values, id: record?.id, memberId: member.id })}
-      onSaved={finishSaving}
+      onSaved={closeWithToast}
     >
       {children}
       {record && <DeleteRow label={t(`${textKey}.delete`)} onPress={confirmAndDelete} />}
