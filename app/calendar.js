@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, Stack, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { CalendarCard } from '../src/components/calendar/CalendarCard';
 import { DayAgenda } from '../src/components/calendar/DayAgenda';
@@ -15,6 +15,9 @@ const MODES = ['month', 'week'];
 
 // A wide window shows the day beside the month; the week's columns take the whole width.
 const MIN_COLUMN_WIDTH_BY_MODE = { month: 320, week: 560 };
+
+// From iOS 26 a swipe anywhere goes back by default, which is also the swipe to the previous month.
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 /** The selected day is the route's `date` parameter, so that other screens can open any day. */
 export default function CalendarRoute() {
@@ -47,6 +50,7 @@ export default function CalendarRoute() {
 
   return (
     <Screen header={header}>
+      <Stack.Screen options={SCREEN_OPTIONS} />
       <Columns minWidth={MIN_COLUMN_WIDTH_BY_MODE[mode]} gap={16}>
         <CalendarCard
           mode={mode}
