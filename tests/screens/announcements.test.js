@@ -28,6 +28,14 @@ test('announces how many members an undo changed', async () => {
   expect(announceForAccessibility).toHaveBeenLastCalledWith('2 members, Unmarked');
 });
 
+test('announces a sheet when it opens', async () => {
+  await openRoll();
+
+  await pressControl('Status of Inès Aubert');
+
+  expect(announceForAccessibility).toHaveBeenLastCalledWith('Inès Aubert');
+});
+
 test('announces a validation error with the label of its field', async () => {
   await renderApp(await createTestContext(), '/members/new');
   await typeText('First name', 'Maya');

@@ -6,6 +6,7 @@ import {
   KeyboardAvoidingView,
   Platform,
 } from 'react-native';
+import { SCREEN_MARGIN } from '../../src/theme/metrics';
 import { registerCleanup } from '../support/cleanup';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 import { createClassFixture, createTestContext } from '../support/testRegister';
@@ -47,6 +48,20 @@ test('lets the keyboard cover the bottom inset of a form', async () => {
   await advanceTime();
 
   expect(view.props.style).toContainEqual({ paddingBottom: keyboardHeight - bottomInset });
+});
+
+test('keeps a sheet clear of a navigation bar at its side', async () => {
+  const rightInset = 48;
+  resizeWindow({ width: 640, height: 360 });
+  await renderApp(await createTestContext(), '/members/new');
+  setSafeAreaInsets({ right: rightInset });
+
+  await pressControl(/^Birth date, /);
+
+  expect(await screen.findByLabelText('Birth date')).toHaveStyle({
+    paddingLeft: SCREEN_MARGIN,
+    paddingRight: rightInset + SCREEN_MARGIN,
+  });
 });
 
 test('hides the list from screen readers when a rotation covers it', async () => {

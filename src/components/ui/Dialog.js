@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/announcement';
 import { useHardwareBack } from '../../hooks/navigation';
 import { createStyleHook, useLayout } from '../../hooks/theme';
 import { BACKDROP_OPACITY, MAX_WIDTHS, SCREEN_MARGIN } from '../../theme/metrics';
@@ -16,10 +16,7 @@ export function Dialog({ title, message, icon, accent, actions, onAnswer }) {
   const { isCompact } = useLayout();
   const dismissDialog = () => onAnswer(null);
   useHardwareBack(dismissDialog);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View style={StyleSheet.absoluteFill}>

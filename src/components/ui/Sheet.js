@@ -3,6 +3,7 @@ import { useEffect, useLayoutEffect, useRef } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
+import { useAnnouncement } from '../../hooks/announcement';
 import { useHardwareBack } from '../../hooks/navigation';
 import { createStyleHook } from '../../hooks/theme';
 import { useTranslation } from '../../hooks/translation';
@@ -44,15 +45,21 @@ function Handle() {
   return <View style={useStyles().handle} />;
 }
 
-function SheetContent({ title, label = title, onClose, children }) {
+function SheetContent({ title, label = title, sideMargin, onClose, children }) {
   const styles = useStyles();
-  const paddingBottom = useSafeAreaInsets().bottom + SCREEN_MARGIN;
+  const insets = useSafeAreaInsets();
+  const padding = {
+    paddingLeft: Math.max(0, insets.left - sideMargin) + SCREEN_MARGIN,
+    paddingRight: Math.max(0, insets.right - sideMargin) + SCREEN_MARGIN,
+    paddingBottom: insets.bottom + SCREEN_MARGIN,
+  };
+  useAnnouncement(label);
   return (
     <View
       role="dialog"
       aria-label={label}
       onAccessibilityEscape={onClose}
-      style={[styles.content, { paddingBottom }]}
+      style={[styles.content, padding]}
     >
       {title ? (
         <Text variant="heading" role="heading" numberOfLines={3}>
@@ -114,7 +121,7 @@ export function Sheet({ onClose, isDraggable = true, ...contentProps }) {
     >
       {/* A layout effect unregisters the scroll view while its ref is still attached. */}
       <BottomSheetScrollView focusHook={useLayoutEffect} keyboardShouldPersistTaps="handled">
-        <SheetContent onClose={onClose} {...contentProps} />
+        <SheetContent sideMargin={sideMargin} onClose={onClose} {...contentProps} />
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
@@ -137,5 +144,5 @@ const useStyles = createStyleHook(({ colours }) => ({
     opacity: 0.4,
     backgroundColor: colours.placeholder,
   },
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, gap: 10 },
+  content: { paddingTop: 4, gap: 10 },
 }));
