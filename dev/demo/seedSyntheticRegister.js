@@ -1,7 +1,9 @@
+import { runWithoutIndexes } from '../../src/db/backup';
 import { insertMembers } from '../../src/db/members';
 import { insertRows } from '../../src/db/rows';
 import { updateSettings } from '../../src/db/settings';
 import { getTimestamp, getToday } from '../../src/services/clock';
+import { ensureCategories, ensureGroups } from '../../src/services/labels';
 import { writePhoto } from '../../src/services/photos';
 import { SELECTABLE_COLOURS } from '../../src/config/colours';
 import { addDays, getWeekday } from '../../src/utils/dates';
@@ -18,22 +20,34 @@ const SLOTS_PER_ACTIVITY = 3;
 const TODAY_CLASS_COUNT = 3;
 const FIRST_CLASS_RECORD_SHARE = 0.05;
 const ABSENCE_RATE = 0.14;
+const CLASSES_PER_OVERDUE_ROLL = 8;
+const CATEGORY_NAMES = ['U8', 'U10', 'U12', 'U14', 'U16', 'U18'];
+const GROUP_NAMES = ['Beginners', 'Competition', 'Leisure', 'School bus', 'Summer camp'];
+const GROUP_MEMBERSHIP_RATE = 0.2;
+const EXEMPTION_RATE = 0.1;
+
+function createLabels(context) {
+  return context.database.transaction(async (transaction) => ({
+    categoryIds: [...(await ensureCategories(context, transaction, CATEGORY_NAMES)).values()],
+    groupIds: [...(await ensureGroups(context, transaction, GROUP_NAMES)).values()],
+  }));
+}
 
 async function createMembers(context, random, { memberCount, createPhoto }) {
   const today = getToday(context);
   const timestamp = getTimestamp(context);
-  const members = [];
-  for (let index = 0; index < memberCount; index += 1) {
-    members.push({
+  const { categoryIds, groupIds } = await createLabels(context);
+  return Promise.all(
+    Array.from({ length: memberCount }, async (_, index) => ({
       id: context.platform.crypto.createId(),
       ...createPerson(random, { index, age: 6 + random.getInteger(12), today }),
-      photoPath: createPhoto ? await writePhoto(context, await createPhoto(random)) : null,
-      groupIds: [],
+      categoryId: random.pickItem(categoryIds),
+      groupIds: groupIds.filter(() => random.getFraction() < GROUP_MEMBERSHIP_RATE),
       createdAt: timestamp,
       updatedAt: timestamp,
-    });
-  }
-  return members;
+      photoPath: createPhoto ? await writePhoto(context, createPhoto(random)) : null,
+    })),
+  );
 }
 
 async function seedMemberRecords({ transaction, random, createId, today }, members) {
@@ -42,7 +56,7 @@ async function seedMemberRecords({ transaction, random, createId, today }, membe
     ...createParentContact(random, member),
   }));
   const exemptions = members
-    .filter(() => random.getFraction() < 0.1)
+    .filter(() => random.getFraction() < EXEMPTION_RATE)
     .map(({ id }) => {
       const startDate = addDays(today, -random.getInteger(90));
       return {
@@ -67,6 +81,7 @@ function planClasses(members, recordCount) {
     members: members.slice(index * CLASS_SIZE, (index + 1) * CLASS_SIZE),
     dayOffset: index < TODAY_CLASS_COUNT ? 0 : 1 + (index % 6),
     startHour: index < TODAY_CLASS_COUNT ? 17 + index : 8 + Math.floor(index / 6),
+    overdueCount: (index + 1) % CLASSES_PER_OVERDUE_ROLL === 0 ? 1 : 0,
     sessionCount:
       index === 0
         ? firstSessionCount
@@ -83,7 +98,7 @@ async function seedClass({ transaction, random, createId, today }, activityId, p
     location: 'Main hall',
   };
   const slotId = createId();
-  const fromDate = addDays(today, plan.dayOffset - 7 * plan.sessionCount);
+  const fromDate = addDays(today, plan.dayOffset - 7 * (plan.sessionCount + plan.overdueCount));
   const sessions = Array.from({ length: plan.sessionCount }, (_, week) => {
     const date = addDays(fromDate, 7 * week);
     return {
@@ -134,9 +149,11 @@ export async function seedSyntheticRegister(context, { seed = 1, recordCount, ..
     const seeder = { transaction, random, createId, today: getToday(context) };
     await seedMemberRecords(seeder, members);
     await insertRows(transaction, 'activities', activities);
-    for (const [index, plan] of plans.entries()) {
-      await seedClass(seeder, activities[index % activities.length].id, plan);
-    }
+    await runWithoutIndexes(transaction, async () => {
+      for (const [index, plan] of plans.entries()) {
+        await seedClass(seeder, activities[index % activities.length].id, plan);
+      }
+    });
     await updateSettings(transaction, {
       passcodeOffered: true,
       entitlementActive: true,
