@@ -1,5 +1,6 @@
 import { ABSENT_STATUSES, ATTENDED_STATUSES } from '../config/attendance';
-import { buildCountedRecords } from './countedRecords';
+import { buildCountedRecords, isWideScope } from './countedRecords';
+import { JSON_LIST } from './rows';
 
 function buildStatusCondition(statuses) {
   return `attendance.status IN (${statuses.map((status) => `'${status}'`).join(', ')})`;
@@ -11,8 +12,8 @@ const STARTS_AT = 'sessions.date || sessions.startTime';
 const LAST_ATTENDED_AT = `coalesce(max(${STARTS_AT}) FILTER (WHERE ${IS_ATTENDED}), '')`;
 
 /**
- * Selects `{ memberId, absenceCount, firstDate }` for the absences in `scope` that follow each
- * member's last attendance. Exempt and unmarked records neither extend nor end a streak.
+ * Selects `{ memberId, absenceCount, firstDate, lastDate }` for the absences in `scope` that follow
+ * each member's last attendance. Exempt and unmarked records neither extend nor end a streak.
  */
 export function selectAbsenceStreaks(database, scope) {
   const records = buildCountedRecords(scope);
@@ -23,23 +24,41 @@ export function selectAbsenceStreaks(database, scope) {
      absences AS MATERIALIZED (
        SELECT memberId, date, ${STARTS_AT} AS absentAt ${records.sql} AND ${IS_ABSENT}
      )
-     SELECT memberId, count(*) AS absenceCount, min(date) AS firstDate
+     SELECT memberId, count(*) AS absenceCount, min(date) AS firstDate, max(date) AS lastDate
      FROM absences JOIN lastAttendances USING (memberId)
      WHERE absentAt > attendedAt GROUP BY memberId`,
     [...records.parameters, ...records.parameters],
   );
 }
 
-/** Selects the unarchived members with an absence after their last attendance in `scope`. */
-export function selectLastAbsentMembers(database, scope) {
-  const records = buildCountedRecords(scope);
+/** Selects the date of the last session that has a record in `scope`, or null. */
+export async function selectLastCountedDate(database, scope) {
+  const { sql, parameters } = buildCountedRecords(scope);
+  const session = await database.get(`SELECT date ${sql} ORDER BY date DESC LIMIT 1`, parameters);
+  return session?.date ?? null;
+}
+
+/**
+ * Selects the ids of the unarchived members who never attended in `recentScope`. Those who were
+ * never absent in `scope` are left out, unless `scope` is too wide for that to save time.
+ */
+export async function selectNonAttendingMemberIds(database, { scope, recentScope }) {
+  const recentRecords = buildCountedRecords(recentScope);
+  const records = isWideScope(scope) ? null : buildCountedRecords(scope);
+  const members = await database.all(
+    `SELECT id FROM members
+     WHERE archived = 0 AND id NOT IN (SELECT memberId ${recentRecords.sql} AND ${IS_ATTENDED})
+       ${records ? `AND id IN (SELECT memberId ${records.sql} AND ${IS_ABSENT})` : ''}`,
+    [...recentRecords.parameters, ...(records?.parameters ?? [])],
+  );
+  return members.map((member) => member.id);
+}
+
+/** Selects the unarchived members among `memberIds`, in name order. */
+export function selectActiveMembers(database, memberIds) {
   return database.all(
     `SELECT id, firstName, lastName, photoPath FROM members
-     WHERE archived = 0 AND id IN (
-       SELECT memberId ${records.sql} GROUP BY memberId
-       HAVING max(${STARTS_AT}) FILTER (WHERE ${IS_ABSENT}) > ${LAST_ATTENDED_AT}
-     )
-     ORDER BY sortName, id`,
-    records.parameters,
+     WHERE archived = 0 AND id IN ${JSON_LIST} ORDER BY sortName, id`,
+    [JSON.stringify(memberIds)],
   );
 }

@@ -59,7 +59,8 @@ export function buildCountedRecords(scope) {
   );
 }
 
-function isWideScope({ activityId, slotId, startDate, endDate }) {
+/** Returns whether `scope` covers every class over a long period. */
+export function isWideScope({ activityId, slotId, startDate, endDate }) {
   if (activityId || slotId) return false;
   return !startDate || !endDate || countDaysBetween(startDate, endDate) > LONG_PERIOD_DAYS;
 }

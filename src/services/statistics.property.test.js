@@ -2,10 +2,11 @@ import fc from 'fast-check';
 import { seedGroup } from '../../tests/support/attendanceHistory';
 import { createTestContext, generateNames, seedClass } from '../../tests/support/testRegister';
 import { ATTENDANCE_STATUSES } from '../config/attendance';
+import { MIN_ABSENCE_STREAK } from '../config/reports';
 import { insertRows, updateRow } from '../db/rows';
 import { selectRecordValues } from '../db/statistics';
 import { addDays } from '../utils/dates';
-import { getAbsenceStreak } from './absenceStreaks';
+import { getAbsenceStreak, listAbsenceStreaks } from './absenceStreaks';
 import { getAttendanceBreakdown, getAttendanceReport } from './statistics';
 
 const FIRST_DATE = '2027-02-20';
@@ -13,6 +14,8 @@ const MEMBER_COUNT = 4;
 const MAX_SESSION_COUNT = 12;
 const CATEGORY_MEMBER_INDEXES = [0, 1];
 const GROUP_MEMBER_INDEXES = [1, 2];
+
+const getSessionDate = (index) => addDays(FIRST_DATE, 5 * index);
 
 const sessionArbitrary = fc.record({
   classIndex: fc.nat(1),
@@ -48,8 +51,8 @@ function createScopeArbitrary({ classes, memberIds }) {
   const pickOrNull = (...values) =>
     fc.oneof({ arbitrary: fc.constant(null), weight: 3 }, fc.constantFrom(...values));
   return fc.record({
-    startDate: pickOrNull(FIRST_DATE, addDays(FIRST_DATE, 3)),
-    endDate: pickOrNull(addDays(FIRST_DATE, 3), addDays(FIRST_DATE, 9)),
+    startDate: pickOrNull(FIRST_DATE, getSessionDate(3), getSessionDate(9)),
+    endDate: pickOrNull(getSessionDate(3), getSessionDate(9)),
     activityId: pickOrNull(...classes.map(({ activityId }) => activityId)),
     slotId: pickOrNull(...classes.map(({ slotId }) => slotId)),
     memberId: pickOrNull(...memberIds),
@@ -58,13 +61,13 @@ function createScopeArbitrary({ classes, memberIds }) {
   });
 }
 
-/** Replaces the stored sessions, one a day, and returns their records as plain objects. */
+/** Replaces the stored sessions and returns their records as plain objects. */
 async function storeSessions({ context, classes, memberIds }, generatedSessions) {
   const sessions = generatedSessions.map(({ classIndex, isOneOff, status }, index) => ({
     id: `session${index}`,
     slotId: isOneOff ? null : classes[classIndex].slotId,
     activityId: classes[classIndex].activityId,
-    date: addDays(FIRST_DATE, index),
+    date: getSessionDate(index),
     startTime: '17:00',
     endTime: '18:00',
     status,
@@ -161,13 +164,30 @@ test('the exported records are those that a plain filter keeps', () =>
     expect(rows).toEqual(expectedRows);
   }));
 
+function listStreakDates(records, scope) {
+  let dates = [];
+  for (const { session, status } of records.filter((record) => isCounted(record, scope))) {
+    if (status.startsWith('absent')) dates.push(session.date);
+    if (status === 'present' || status === 'late') dates = [];
+  }
+  return dates;
+}
+
 test('an absence streak equals a plain count', () =>
   assertProperty(async ({ context, memberIds: [memberId], records }) => {
-    let expectedCount = 0;
-    for (const { status } of records.filter((record) => isCounted(record, { memberId }))) {
-      if (status.startsWith('absent')) expectedCount += 1;
-      if (status === 'present' || status === 'late') expectedCount = 0;
-    }
+    const expectedCount = listStreakDates(records, { memberId }).length;
 
     expect(await getAbsenceStreak(context, { memberId })).toBe(expectedCount);
+  }));
+
+test('the listed absence streaks equal a plain count', () =>
+  assertProperty(async ({ context, memberIds, scope, records }) => {
+    const expectedStreaks = (scope.memberId ? [scope.memberId] : memberIds)
+      .map((id) => [id, listStreakDates(records, { ...scope, startDate: null, memberId: id })])
+      .filter(([, dates]) => dates.length >= MIN_ABSENCE_STREAK)
+      .filter(([, dates]) => dates.at(-1) >= (scope.startDate ?? FIRST_DATE))
+      .map(([id, dates]) => ({ id, absenceCount: dates.length, firstDate: dates[0] }))
+      .sort((first, second) => second.absenceCount - first.absenceCount);
+
+    expect(await listAbsenceStreaks(context, scope)).toMatchObject(expectedStreaks);
   }));

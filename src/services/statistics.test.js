@@ -85,6 +85,8 @@ describe('absence streaks', () => {
   test.each([
     ['PAJA', [3]],
     ['AEAUAE', [3]],
+    ['PAAAAAAA', [7]],
+    ['AAAEEEE', [3]],
     ['APAA', []],
     ['AAAL', []],
   ])('finds in %s the streaks %j', async (letters, expectedCounts) => {
@@ -101,6 +103,14 @@ describe('absence streaks', () => {
     const members = await listAbsenceStreaks(context, { startDate: TODAY, endDate: TODAY });
 
     expect(members).toMatchObject([{ absenceCount: 3, firstDate: '2027-02-24' }]);
+  });
+
+  test('omits a streak whose last absence is before a long period', async () => {
+    const { context } = await createHistoryFixture({ 'Inès Aubert': 'AAAE' });
+
+    const members = await listAbsenceStreaks(context, { startDate: TODAY, endDate: '2028-03-10' });
+
+    expect(members).toEqual([]);
   });
 
   test('lists the longest streak first', async () => {
