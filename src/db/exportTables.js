@@ -1,3 +1,4 @@
+import { selectJsonItems } from './jsonItems';
 import { JSON_LIST } from './rows';
 
 // An export table is `{ columns, from, orderBy }`. `columns` maps each CSV heading to its SQL.
@@ -66,14 +67,10 @@ export const SMALL_EXPORT_TABLES = {
   },
 };
 
-/** Selects the rows of an export table as arrays. One JSON value crosses from native code fastest. */
-export async function selectExportRows(database, { columns, from, orderBy }) {
-  const { rowsJson } = await database.get(
-    `SELECT json_group_array(json_array(${Object.values(columns).join(', ')}) ORDER BY ${orderBy})
-       AS rowsJson
-     FROM ${from}`,
-  );
-  return JSON.parse(rowsJson);
+/** Selects the rows of an export table as arrays. */
+export function selectExportRows(database, { columns, from, orderBy }) {
+  const itemSql = `json_array(${Object.values(columns).join(', ')})`;
+  return selectJsonItems(database, { itemSql, fromSql: from, orderSql: orderBy });
 }
 
 export function selectExportSessions(database) {

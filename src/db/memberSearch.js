@@ -1,9 +1,26 @@
 import { normalizeSearchText, splitSearchTerms } from '../utils/text';
 import { buildExemptCondition } from './conditions';
+import { buildJsonObject, selectJsonItems } from './jsonItems';
 
 const FROM_VALID_EXEMPTIONS = `
   FROM exemptions WHERE memberId = members.id AND ${buildExemptCondition('?')}`;
 const HAS_CONTACT = 'EXISTS (SELECT 1 FROM emergencyContacts WHERE memberId = members.id)';
+const NAME_ORDER = 'sortName, members.rowid';
+
+const LIST_ITEM = buildJsonObject({
+  id: 'members.id',
+  firstName: 'firstName',
+  lastName: 'lastName',
+  photoPath: 'photoPath',
+  categoryName: 'categories.name',
+  groupNames: `(
+    SELECT group_concat(name, ', ' ORDER BY normalizedName)
+    FROM memberGroups JOIN groups ON groups.id = groupId WHERE memberId = members.id
+  )`,
+  // min(scope) prefers 'full' to 'partial'.
+  exemptionScope: `(SELECT min(scope) ${FROM_VALID_EXEMPTIONS})`,
+  hasContact: HAS_CONTACT,
+});
 
 /** Normalises `text` and joins its groups of digits: "+33 6.39" becomes "33639". */
 function normalizeSearchField(text) {
@@ -59,17 +76,21 @@ export function buildMemberFilter({
 /** Selects the members who match `filters`, in name order, with what a list row shows. */
 export function selectMembers(database, filters) {
   const { condition, parameters } = buildMemberFilter(filters);
-  // min(scope) prefers 'full' to 'partial'.
-  return database.all(
-    `SELECT members.id, firstName, lastName, photoPath, categories.name AS categoryName,
-       (
-         SELECT group_concat(name, ', ' ORDER BY normalizedName)
-         FROM memberGroups JOIN groups ON groups.id = groupId WHERE memberId = members.id
-       ) AS groupNames,
-       (SELECT min(scope) ${FROM_VALID_EXEMPTIONS}) AS exemptionScope,
-       ${HAS_CONTACT} AS hasContact
-     FROM members LEFT JOIN categories ON categories.id = categoryId
-     WHERE ${condition} ORDER BY sortName`,
-    [filters.today, ...parameters],
-  );
+  return selectJsonItems(database, {
+    itemSql: LIST_ITEM,
+    fromSql: `members LEFT JOIN categories ON categories.id = categoryId WHERE ${condition}`,
+    orderSql: NAME_ORDER,
+    parameters: [filters.today, ...parameters],
+  });
+}
+
+/** Selects the ids of the members who match `filters`, in name order. */
+export function selectMemberIds(database, filters) {
+  const { condition, parameters } = buildMemberFilter(filters);
+  return selectJsonItems(database, {
+    itemSql: 'json_quote(id)',
+    fromSql: `members WHERE ${condition}`,
+    orderSql: NAME_ORDER,
+    parameters,
+  });
 }

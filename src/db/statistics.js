@@ -1,6 +1,7 @@
 import { ATTENDANCE_STATUSES } from '../config/attendance';
 import { buildStatusCountColumns } from './conditions';
 import { buildCountedRecords, buildCountedRecordsByMember } from './countedRecords';
+import { buildJsonObject, selectJsonItems } from './jsonItems';
 
 const STATUS_COUNTS = buildStatusCountColumns('attendance.status');
 const STATUS_SUMS = ATTENDANCE_STATUSES.map(
@@ -35,26 +36,11 @@ const COLUMN_SQL = {
   reason: 'records.reason',
 };
 
-function buildJsonObject(sqlByKey) {
-  return `json_object(${Object.entries(sqlByKey)
-    .map(([key, sql]) => `'${key}', ${sql}`)
-    .join(', ')})`;
-}
-
 /** The JSON object `{ id, countsByStatus, ...columns }` of a row with a column per status. */
 function buildCountsItem(idSql, columns) {
   const counts = Object.fromEntries(ATTENDANCE_STATUSES.map((status) => [status, status]));
   const details = Object.fromEntries(columns.map((column) => [column, COLUMN_SQL[column]]));
   return buildJsonObject({ id: idSql, countsByStatus: buildJsonObject(counts), ...details });
-}
-
-// One JSON value crosses the driver faster than thousands of rows.
-async function selectJsonItems(database, { itemSql, orderSql, fromSql, parameters }) {
-  const { items } = await database.get(
-    `SELECT json_group_array(${itemSql} ORDER BY ${orderSql}) AS items FROM ${fromSql}`,
-    parameters,
-  );
-  return JSON.parse(items);
 }
 
 export async function selectHasCountedRecord(database) {

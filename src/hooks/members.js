@@ -1,17 +1,33 @@
 import { keepPreviousData } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { exportMemberData } from '../services/memberDataExport';
 import { getMemberQuota } from '../services/memberLimit';
 import { getMemberProfile, listMemberHistory } from '../services/memberProfile';
-import { listMembers } from '../services/members';
+import { listMemberIds, listMembers } from '../services/members';
 import { saveMarks } from '../services/rolls';
 import { useToday } from './clock';
 import { usePrintMutation } from './printing';
 import { useServiceMutation, useServiceQuery } from './services';
 
+/** Returns a function from ids to `members`. It skips an id that `members` does not have yet. */
+function createMemberLookup(members = []) {
+  const membersById = new Map(members.map((member) => [member.id, member]));
+  return (memberIds) => memberIds.map((id) => membersById.get(id)).filter(Boolean);
+}
+
+/** Reads every member's row once, then only the matching ids at each change of `filters`. */
 export function useMembers(filters) {
-  // `today` is in the query key so that exemptions are read again after midnight.
-  const input = { ...filters, today: useToday() };
-  return useServiceQuery('members', listMembers, input, { placeholderData: keepPreviousData });
+  // `today` is in the query keys so that exemptions are read again after midnight.
+  const today = useToday();
+  const rowsQuery = useServiceQuery('members', listMembers, { isArchived: null, today });
+  const options = {
+    placeholderData: keepPreviousData,
+    select: useMemo(() => createMemberLookup(rowsQuery.data), [rowsQuery.data]),
+    // Structural sharing would copy each row whose index changed.
+    structuralSharing: false,
+  };
+  const matchesQuery = useServiceQuery('memberIds', listMemberIds, { ...filters, today }, options);
+  return rowsQuery.data ? matchesQuery : rowsQuery;
 }
 
 export function useMemberQuota() {

@@ -8,10 +8,12 @@ import {
 import { addDays } from '../utils/dates';
 import { saveEmergencyContact } from './emergencyContacts';
 import { saveLabel } from './labels';
-import { createMember, listMembers } from './members';
+import { createMember, listMemberIds, listMembers } from './members';
 
 async function listFirstNames(context, filters) {
-  return (await listMembers(context, filters)).map((member) => member.firstName);
+  const members = await listMembers(context, { isArchived: null });
+  const memberIds = await listMemberIds(context, filters);
+  return memberIds.map((id) => members.find((member) => member.id === id).firstName);
 }
 
 describe('search', () => {

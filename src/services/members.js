@@ -8,7 +8,7 @@ import {
   updateMembersArchived,
   updateMembersCategory,
 } from '../db/members';
-import { selectMembers } from '../db/memberSearch';
+import { selectMemberIds, selectMembers } from '../db/memberSearch';
 import { AppError } from '../utils/AppError';
 import { getTimestamp, getToday } from './clock';
 import { assertCanAddMember } from './memberLimit';
@@ -21,6 +21,11 @@ import { createMemberFormSchema } from './schemas/member';
  */
 export function listMembers(context, filters = {}) {
   return selectMembers(context.database, { ...filters, today: getToday(context) });
+}
+
+/** Like listMembers, with only the ids. */
+export function listMemberIds(context, filters) {
+  return selectMemberIds(context.database, { ...filters, today: getToday(context) });
 }
 
 export async function readMember(executor, memberId) {
