@@ -30,9 +30,10 @@ export function selectSession(database, { id, slotId, date }) {
 
 /** Selects, in time order, the stored sessions of slots that are neither done nor cancelled. */
 export function selectScheduledSlotSessions(database) {
+  // The unary plus makes SQLite sort the few matches, not visit every session in date order.
   return database.all(
     `${SELECT_SESSIONS} WHERE status = 'scheduled' AND slotId IS NOT NULL
-     ORDER BY date, sessions.startTime`,
+     ORDER BY +date, sessions.startTime`,
   );
 }
 

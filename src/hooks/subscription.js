@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
@@ -19,7 +20,8 @@ import { useTranslation } from './translation';
 const STORE = Platform.OS === 'android' ? 'googlePlay' : 'appStore';
 
 // The leader did not ask for a background check, so none of its failures is shown.
-const CHECK_OPTIONS = { isErrorHandled: () => true };
+const CHECK_OPTIONS = { isErrorHandled: () => true, shouldRefetch: false };
+const ENTITLEMENT_QUERY_NAMES = ['settings', 'memberQuota', 'importBaseline'];
 
 const isStoreUnreachable = (error) => error.code === STORE_UNREACHABLE_ERROR;
 
@@ -31,7 +33,16 @@ function openManagementPage({ platform }) {
 export function useEntitlementCheck() {
   const { clock } = usePlatform();
   const { data: settings } = useSettings();
-  const runCheck = useServiceMutation(checkEntitlement, CHECK_OPTIONS);
+  const queryClient = useQueryClient();
+  const checkMutation = useServiceMutation(checkEntitlement, CHECK_OPTIONS);
+
+  // Reloading every query would make each launch read Today twice.
+  const runCheck = useCallback(async () => {
+    await checkMutation();
+    await queryClient.invalidateQueries({
+      predicate: ({ queryKey: [name] }) => ENTITLEMENT_QUERY_NAMES.includes(name),
+    });
+  }, [checkMutation, queryClient]);
 
   useEffect(() => {
     runCheck();
