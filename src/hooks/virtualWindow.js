@@ -9,8 +9,9 @@ const OVERSCAN_COUNT = 4;
 export function useVirtualWindow({ items, itemSize, viewportSize, initialIndex = 0 }) {
   const [scrollIndex, setScrollIndex] = useState(initialIndex);
   const viewportCount = Math.ceil(viewportSize / itemSize);
-  const endIndex = Math.min(items.length, scrollIndex + viewportCount + OVERSCAN_COUNT);
-  const startIndex = Math.max(0, endIndex - viewportCount - 2 * OVERSCAN_COUNT);
+  const firstIndex = Math.min(scrollIndex, items.length - viewportCount);
+  const startIndex = Math.max(0, firstIndex - OVERSCAN_COUNT);
+  const endIndex = firstIndex + viewportCount + OVERSCAN_COUNT;
   return {
     visibleItems: items.slice(startIndex, endIndex),
     offset: startIndex * itemSize,

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { fr as frFR } from 'date-fns/locale/fr';
 import { I18n } from 'i18n-js';
-import { addDays, getYear, parseDate } from '../utils/dates';
+import { addDays, getYear, parseDate, WEEKDAYS } from '../utils/dates';
 import { capitalizeText } from '../utils/text';
 import { en } from './locales/en';
 import { fr } from './locales/fr';
@@ -29,9 +29,18 @@ export function createTranslator(language) {
   const formatDate = (date, style = 'medium') =>
     format(parseDate(date), t(`common.dateFormats.${style}`), { locale: DATE_LOCALES[language] });
 
+  // Formatted once, since a list of classes names a weekday for each class at every render.
+  const listWeekdayNames = (style) =>
+    WEEKDAYS.map((weekday) =>
+      capitalizeText(formatDate(addDays(REFERENCE_SUNDAY, weekday), style)),
+    );
+  const weekdayNamesByStyle = {
+    weekday: listWeekdayNames('weekday'),
+    weekdayShort: listWeekdayNames('weekdayShort'),
+  };
+
   /** `style` is weekday or weekdayShort. */
-  const formatWeekday = (weekday, style = 'weekday') =>
-    capitalizeText(formatDate(addDays(REFERENCE_SUNDAY, weekday), style));
+  const formatWeekday = (weekday, style = 'weekday') => weekdayNamesByStyle[style][weekday - 1];
 
   return {
     language,

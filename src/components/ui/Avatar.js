@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePhotoUri } from '../../hooks/photos';
 import { useTheme } from '../../hooks/theme';
@@ -29,7 +30,7 @@ function Photo({ photoPath }) {
 }
 
 /** The member's photo over their initials. */
-export function Avatar({ member, size = 44 }) {
+export const Avatar = memo(function Avatar({ member, size = 44 }) {
   const accent = pickAccent(formatFullName(member));
   const backgroundColor = useTheme().accents[accent].tint;
   const textSize = { fontSize: size * 0.35, lineHeight: size * 0.5 };
@@ -41,7 +42,7 @@ export function Avatar({ member, size = 44 }) {
       {member.photoPath ? <Photo photoPath={member.photoPath} /> : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   avatar: {

@@ -6,6 +6,9 @@ import { RowGroupItem } from './RowGroup';
 // Anchoring would scroll the first rows out of view when a search or a filter changes the items.
 const NO_SCROLL_ANCHOR = { disabled: true };
 
+// How many points of rows stay mounted beyond each edge of the list.
+const DRAW_DISTANCE = 250;
+
 const getItemId = (item) => item.id;
 
 /** A FlashList with the screen margin, for a Screen whose `isScrollable` is off. */
@@ -13,6 +16,7 @@ export function VirtualList(props) {
   return (
     <FlashList
       keyExtractor={getItemId}
+      drawDistance={DRAW_DISTANCE}
       contentContainerStyle={props.data.length > 0 ? styles.content : styles.emptyContent}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
