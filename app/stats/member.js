@@ -36,14 +36,14 @@ export default function MemberFilterRoute() {
     <>
       <Header isModal title={t('stats.filters.chooseMember')}>
         <SearchField
-          label={t('stats.filters.searchMember')}
+          label={t('roll.search')}
           value={search.query}
           onChange={(query) => setSearch({ ...search, query })}
         />
       </Header>
       <ChipRow>
         <Chip
-          label={t('stats.filters.archived')}
+          label={t('members.filters.isArchived')}
           isSelected={search.isArchived}
           onPress={() => setSearch({ ...search, isArchived: !search.isArchived })}
         />

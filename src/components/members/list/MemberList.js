@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMemberQuota } from '../../../hooks/members';
 import { useTranslation } from '../../../hooks/translation';
-import { FreePlacesCard } from '../../subscription/FreePlacesCard';
+import { MemberQuotaCard } from '../../subscription/MemberQuotaCard';
 import { Button } from '../../ui/Button';
 import { EmptyState, NoMatchState } from '../../ui/EmptyState';
 import { RowList } from '../../ui/RowList';
@@ -70,7 +70,7 @@ export function MemberList({ members, activeFilters, renderRow, onClearFilters, 
       renderRow={renderRow}
       ListHeaderComponent={header || null}
       ListEmptyComponent={emptyState}
-      ListFooterComponent={members.length > 0 ? <FreePlacesCard /> : null}
+      ListFooterComponent={members.length > 0 ? <MemberQuotaCard /> : null}
       ListFooterComponentStyle={styles.footer}
     />
   );

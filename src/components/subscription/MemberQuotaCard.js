@@ -7,7 +7,7 @@ import { Card } from '../ui/Card';
 import { SummaryRow } from './SummaryRow';
 
 /** Says how many more members free mode allows. Renders nothing when subscribed. */
-export function FreePlacesCard() {
+export function MemberQuotaCard() {
   const { t } = useTranslation();
   const { data: quota } = useMemberQuota();
   if (!quota || quota.isSubscribed) return null;
