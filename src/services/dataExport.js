@@ -60,9 +60,8 @@ async function* readAttendanceBatches(reader, members, onProgress) {
     });
   }
 
-  const batches = splitIntoChunks(sessions, SESSIONS_PER_BATCH);
-  for (const [index, batch] of batches.entries()) {
-    await onProgress?.(index / batches.length);
+  for (const [index, batch] of splitIntoChunks(sessions, SESSIONS_PER_BATCH).entries()) {
+    await onProgress?.((index * SESSIONS_PER_BATCH) / sessions.length);
     const recordsBySession = await selectRecordsBySession(
       reader,
       batch.map(({ id }) => id),
