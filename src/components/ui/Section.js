@@ -10,7 +10,7 @@ export function Section({ title, action, children }) {
         <Text variant="label" colour="secondary" role="heading" style={styles.title}>
           {title}
         </Text>
-        {action && <Button variant="link" {...action} />}
+        {action && <Button variant="link" style={styles.action} {...action} />}
       </View>
       {children}
     </View>
@@ -22,5 +22,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   // The link keeps its 44-point target without making the label taller.
   headerWithAction: { marginVertical: -10 },
+  action: { alignItems: 'flex-end' },
   title: { flex: 1, textTransform: 'uppercase', letterSpacing: 0.4 },
 });
