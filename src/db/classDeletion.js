@@ -1,11 +1,11 @@
+import { SESSION_HAS_MARK } from './conditions';
+
 // A `scope` is `{ slotId }` for one class, or `{ activityId }` for all of an activity's classes and
 // one-off sessions.
 
-const HAS_MARK = `
-  EXISTS (SELECT 1 FROM attendance WHERE sessionId = sessions.id AND attendance.status <> 'unmarked')`;
-
 // A roll is a finished session, or one that has a mark or a note and is not after the bound date.
-const IS_ROLL = `(finishedAt IS NOT NULL OR (date <= ? AND (note IS NOT NULL OR ${HAS_MARK})))`;
+const IS_ROLL = `
+  (finishedAt IS NOT NULL OR (date <= ? AND (note IS NOT NULL OR ${SESSION_HAS_MARK})))`;
 
 function buildScopeConditions({ slotId, activityId }) {
   return slotId

@@ -1,7 +1,11 @@
-import { buildActiveMemberCondition, buildEnrolledCondition } from './conditions';
+import {
+  buildActiveMemberCondition,
+  buildEnrolledCondition,
+  buildNotEndedCondition,
+} from './conditions';
 import { insertRows, JSON_LIST } from './rows';
 
-const ENDS_ON_OR_AFTER = '(endedAt IS NULL OR endedAt >= ?)';
+const ENDS_ON_OR_AFTER = buildNotEndedCondition('?');
 
 /**
  * Enrols `memberIds` in the slot from `enrolledAt` on, and returns how many rows it opened. A member

@@ -1,5 +1,5 @@
 import { normalizeSearchText, splitSearchTerms } from '../utils/text';
-import { buildExemptCondition } from './conditions';
+import { buildExemptCondition, buildNotEndedCondition } from './conditions';
 import { buildJsonObject, selectJsonItems } from './jsonItems';
 
 const FROM_VALID_EXEMPTIONS = `
@@ -59,7 +59,7 @@ export function buildMemberFilter({
     groupId && ['members.id IN (SELECT memberId FROM memberGroups WHERE groupId = ?)', groupId],
     slotId && [
       `members.id IN (
-        SELECT memberId FROM enrolments WHERE slotId = ? AND (endedAt IS NULL OR endedAt >= ?)
+        SELECT memberId FROM enrolments WHERE slotId = ? AND ${buildNotEndedCondition('?')}
       )`,
       slotId,
       today,

@@ -1,3 +1,4 @@
+import { SESSION_HAS_MARK } from './conditions';
 import { insertRows, JSON_LIST, updateRow } from './rows';
 
 const SELECT_SESSIONS = `
@@ -5,9 +6,7 @@ const SELECT_SESSIONS = `
     slots.deletedAt AS slotDeletedAt,
     CASE
       WHEN sessions.status <> 'scheduled' THEN sessions.status
-      WHEN EXISTS (
-        SELECT 1 FROM attendance WHERE sessionId = sessions.id AND attendance.status <> 'unmarked'
-      ) THEN 'inProgress'
+      WHEN ${SESSION_HAS_MARK} THEN 'inProgress'
       ELSE 'notTaken'
     END AS rollStatus
   FROM sessions JOIN activities ON activities.id = sessions.activityId

@@ -1,19 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
 import { toDateString, toTimeString } from '../utils/dates';
+import { useAppStateListener } from './appState';
 import { usePlatform } from './services';
 
 const MINUTE_MS = 60_000;
-
-/** Calls `onChange` with each new app state: active, inactive or background. */
-export function useAppStateListener(onChange) {
-  const handleChange = useEffectEvent((appState) => onChange(appState));
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => handleChange(appState));
-    return () => subscription.remove();
-  }, []);
-}
 
 /** Returns `formatInstant(now)`, read again on each minute and at each change of app state. */
 function useClockValue(formatInstant) {

@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { BACKGROUND_TIMEOUT_MS } from '../config/lock';
-import { useAppStateListener } from './clock';
+import { useAppStateListener } from './appState';
 import { usePlatform } from './services';
 
 /** Holds the result of useLockTimer. */

@@ -11,7 +11,7 @@ import {
   restorePurchases,
   STORE_UNREACHABLE_ERROR,
 } from '../services/subscription';
-import { useAppStateListener } from './clock';
+import { useAppStateListener } from './appState';
 import { useExclusiveAction } from './exclusiveAction';
 import { usePlatform, useServiceMutation, useServiceQuery } from './services';
 import { useSettings } from './settings';
@@ -34,15 +34,15 @@ export function useEntitlementCheck() {
   const { clock } = usePlatform();
   const { data: settings } = useSettings();
   const queryClient = useQueryClient();
-  const checkMutation = useServiceMutation(checkEntitlement, CHECK_OPTIONS);
+  const runCheckEntitlement = useServiceMutation(checkEntitlement, CHECK_OPTIONS);
 
   // Reloading every query would make each launch read Today twice.
   const runCheck = useCallback(async () => {
-    await checkMutation();
+    await runCheckEntitlement();
     await queryClient.invalidateQueries({
       predicate: ({ queryKey: [name] }) => ENTITLEMENT_QUERY_NAMES.includes(name),
     });
-  }, [checkMutation, queryClient]);
+  }, [runCheckEntitlement, queryClient]);
 
   useEffect(() => {
     runCheck();
@@ -63,8 +63,8 @@ export function useOffer() {
  */
 export function useStoreActions() {
   const options = { isErrorHandled: isStoreUnreachable };
-  const purchaseMutation = useServiceMutation(purchaseSubscription, options);
-  const restoreMutation = useServiceMutation(restorePurchases, options);
+  const runPurchase = useServiceMutation(purchaseSubscription, options);
+  const runRestore = useServiceMutation(restorePurchases, options);
   const [outcome, setOutcome] = useState(null);
   const clearOutcome = useCallback(() => setOutcome(null), []);
 
@@ -82,8 +82,8 @@ export function useStoreActions() {
     outcome,
     isBusy,
     clearOutcome,
-    startPurchase: () => runAction(purchaseMutation),
-    startRestore: () => runAction(restoreMutation),
+    startPurchase: () => runAction(runPurchase),
+    startRestore: () => runAction(runRestore),
   };
 }
 

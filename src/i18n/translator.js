@@ -17,6 +17,10 @@ export function resolveLanguage(preferredLanguages) {
   return preferredLanguages.find((language) => LANGUAGES.includes(language)) ?? 'en';
 }
 
+function formatTimeRange({ startTime, endTime }) {
+  return `${startTime} – ${endTime}`;
+}
+
 /** Returns `t` and the formatters for `language`. */
 export function createTranslator(language) {
   const i18n = new I18n({ en, fr }, { locale: language });
@@ -54,7 +58,10 @@ export function createTranslator(language) {
     formatWeekday,
     formatSlotTime: ({ weekday, startTime }) =>
       `${formatWeekday(weekday, 'weekdayShort')} ${startTime}`,
-    formatTimeRange: ({ startTime, endTime }) => `${startTime} – ${endTime}`,
+    formatTimeRange,
+    /** `style` is that of formatWeekday. */
+    formatSchedule: (schedule, style) =>
+      `${formatWeekday(schedule.weekday, style)} ${formatTimeRange(schedule)}`,
     /** `message` is a schema issue's: a key, optionally followed by `:` and its `count`. */
     formatValidationMessage(message) {
       const [key, count] = message.split(':');

@@ -88,7 +88,7 @@ function buildTable(translator, rows) {
 
 /** Lays out the list for a substitute. `members` is a roster, each member with their `contacts`. */
 export function buildClassListDocument(translator, { slot, members, today }) {
-  const { t, formatWeekday, formatTimeRange } = translator;
+  const { t, formatSchedule } = translator;
   const rows = members.map((member) => ({
     member,
     contacts: member.contacts.map(formatContact),
@@ -100,7 +100,7 @@ export function buildClassListDocument(translator, { slot, members, today }) {
     kind: t('stats.classList.title'),
     title: slot.activityName,
     subtitle: joinDetails(
-      `${formatWeekday(slot.weekday)} ${formatTimeRange(slot)}`,
+      formatSchedule(slot),
       slot.location,
       t('common.memberCount', { count: members.length }),
     ),

@@ -22,9 +22,9 @@ function Detail({ icon, text }) {
 }
 
 function PlannedChange({ change }) {
-  const { t, formatDate, formatTimeRange, formatWeekday } = useTranslation();
+  const { t, formatDate, formatSchedule } = useTranslation();
   const schedule = joinDetails(
-    `${formatWeekday(change.weekday)} ${formatTimeRange(change)}`,
+    formatSchedule(change),
     change.location,
     t(`classes.intervals.${change.intervalWeeks}`),
   );
@@ -40,7 +40,7 @@ function PlannedChange({ change }) {
 
 /** The class's schedule, dates, notes and headcount, then the changes planned for it. */
 export function ClassSummary({ slot }) {
-  const { t, formatDate, formatDateRange, formatTimeRange, formatWeekday } = useTranslation();
+  const { t, formatDate, formatDateRange, formatSchedule } = useTranslation();
   const dates = slot.toDate
     ? formatDateRange({ startDate: slot.fromDate, endDate: slot.toDate })
     : t('classes.startsOn', { date: formatDate(slot.fromDate) });
@@ -49,7 +49,7 @@ export function ClassSummary({ slot }) {
       <Card accent={slot.colour} isTinted>
         <View style={styles.titleRow}>
           <View style={styles.flexible}>
-            <Text variant="heading">{`${formatWeekday(slot.weekday)} ${formatTimeRange(slot)}`}</Text>
+            <Text variant="heading">{formatSchedule(slot)}</Text>
             <Text variant="caption" colour="secondary">
               {t(`classes.intervals.${slot.intervalWeeks}`)}
             </Text>

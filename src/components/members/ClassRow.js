@@ -4,8 +4,8 @@ import { IconSquare } from '../ui/IconSquare';
 import { ListRow } from '../ui/ListRow';
 
 export function ClassRow({ slot, ...rowProps }) {
-  const { formatWeekday, formatTimeRange } = useTranslation();
-  const schedule = `${formatWeekday(slot.weekday, 'weekdayShort')} ${formatTimeRange(slot)}`;
+  const { formatSchedule } = useTranslation();
+  const schedule = formatSchedule(slot, 'weekdayShort');
   return (
     <ListRow
       label={`${slot.activityName}, ${schedule}`}
