@@ -42,6 +42,20 @@ export const SMALL_EXPORT_TABLES = {
     from: 'activities LEFT JOIN slots ON slots.activityId = activities.id',
     orderBy: 'activities.name, weekday, startTime',
   },
+  'earlier-schedules': {
+    columns: {
+      activity: 'activities.name',
+      ...qualifyColumns('earlierSchedules', [...SLOT_SCHEDULE, 'endDate']),
+      classId: 'slotId',
+    },
+    from: `earlierSchedules JOIN slots ON slots.id = slotId ${JOIN_ACTIVITIES}`,
+    orderBy: 'activities.name, slotId, endDate',
+  },
+  holidays: {
+    columns: qualifyColumns('holidays', ['name', 'startDate', 'endDate']),
+    from: 'holidays',
+    orderBy: 'startDate',
+  },
   enrolments: {
     columns: {
       activity: 'activities.name',

@@ -49,6 +49,30 @@ test.each([
   expect(readEntryRows(await exportSmallRegister(), name)).toMatchObject([expectedRow]);
 });
 
+test('exports holidays', async () => {
+  const { context } = await createClassFixture();
+  const holiday = { name: 'Spring', startDate: '2027-04-10', endDate: '2027-04-25' };
+  await insertRows(context.database, 'holidays', [{ id: 'h', ...holiday }]);
+
+  await exportAllData(context, FILE);
+
+  expect(readEntryRows(context, 'holidays')).toEqual([holiday]);
+});
+
+test('exports earlier schedules', async () => {
+  const { context, slotId } = await createClassFixture();
+  const schedule = { endDate: TODAY, startTime: '09:00', endTime: '10:00' };
+  await insertRows(context.database, 'earlierSchedules', [
+    { slotId, weekday: 1, intervalWeeks: 1, ...schedule },
+  ]);
+
+  await exportAllData(context, FILE);
+
+  expect(readEntryRows(context, 'earlier-schedules')).toMatchObject([
+    { classId: slotId, ...schedule },
+  ]);
+});
+
 test('links attendance to members and sessions by id', async () => {
   const context = await exportSmallRegister();
 
