@@ -10,6 +10,7 @@ export function usePhotoUri(photoPath) {
   return useQuery({
     queryKey: ['photo', photoPath],
     queryFn: () => readPhotoUri(context, photoPath),
+    meta: { hasFallback: true },
     staleTime: 'static',
     gcTime: PHOTO_CACHE_MS,
   }).data;

@@ -37,8 +37,8 @@ export function createQueryClient({ platform, store }) {
       onError(error, query) {
         if (error instanceof AppError) return;
         platform.logError(error);
-        // A query without data shows its error in place; one with data keeps that data on screen.
-        if (query.state.data !== undefined) showError(error, 'common.errors.loadFailed');
+        // Secondary queries, such as a reminder's, have no error state of their own.
+        if (!query.meta?.hasFallback) showError(error, 'common.errors.readFailed');
       },
     }),
     mutationCache: new MutationCache({

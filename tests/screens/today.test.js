@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createHoliday } from '../../src/services/holidays';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+import { failStatements } from '../support/statements';
 import { TODAY } from '../support/testPlatform';
 import { createClassFixture, createTestContext, seedClass } from '../support/testRegister';
 import { LAST_WEEK, NEXT_WEEK } from '../support/timetable';
@@ -78,4 +79,13 @@ describe('a roll not taken last week', () => {
 
     expect(await screen.findByText('All caught up')).toBeOnTheScreen();
   });
+});
+
+test('reports a failed read that has no error state of its own', async () => {
+  const { context } = await createClassFixture();
+  failStatements(context.platform, /AS presetStatus/);
+
+  await renderApp(context);
+
+  expect(await screen.findByText(/this screen may be incomplete/)).toBeOnTheScreen();
 });
