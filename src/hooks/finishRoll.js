@@ -1,7 +1,7 @@
 import { finishRoll } from '../services/rolls';
 import { formatFullName } from '../utils/text';
-import { useCloseWithToast } from './closeWithToast';
-import { useDialog } from './feedback';
+import { useDialog, useSuccessToast } from './feedback';
+import { useCloseScreen, useReturnToToday } from './navigation';
 import { usePlatform, useServiceMutation } from './services';
 import { useTranslation } from './translation';
 
@@ -34,7 +34,9 @@ export function useFinishRoll({ session, members }, markActions) {
   const { t } = useTranslation();
   const { haptics, logError } = usePlatform();
   const showDialog = useDialog();
-  const closeWithToast = useCloseWithToast('roll.saved');
+  const showSuccess = useSuccessToast();
+  const closeScreen = useCloseScreen();
+  const returnToToday = useReturnToToday();
   const runFinishRoll = useServiceMutation(finishRoll, {
     fallbackErrorKey: 'roll.errors.notFinished',
   });
@@ -54,6 +56,9 @@ export function useFinishRoll({ session, members }, markActions) {
     const { isSuccess } = await runFinishRoll({ sessionKey: session.key, absentMemberIds });
     if (!isSuccess) return;
     haptics.signalSuccess().catch(logError);
-    closeWithToast();
+    showSuccess('roll.saved');
+    const isCorrection = session.status === 'done';
+    if (isCorrection) closeScreen();
+    else returnToToday();
   };
 }

@@ -38,6 +38,11 @@ export function useCloseScreen() {
   return useContext(DetailPaneContext)?.onClose ?? navigateBack;
 }
 
+/** Returns a function that leaves a roll for Today. A roll in a pane is already beside Today. */
+export function useReturnToToday() {
+  return useContext(DetailPaneContext)?.onClose ?? (() => router.dismissTo('/'));
+}
+
 /** Runs `onBack` in place of Android's back action while `isEnabled`. */
 export function useHardwareBack(onBack, isEnabled = true) {
   const handleBack = useEffectEvent(() => onBack());

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import * as markHooks from '../../src/hooks/marks';
 import { getRoll, saveMarks } from '../../src/services/rolls';
 import { addDays } from '../../src/utils/dates';
@@ -257,4 +258,15 @@ test('adds someone to one session and removes them again', async () => {
   await pressControl('Remove from this session');
 
   expect(screen.getAllByLabelText(/, Unmarked$/)).toHaveLength(3);
+});
+
+test('returns to Today after Finish, whichever tab the roll was opened from', async () => {
+  const { context, sessionKey } = await createClassFixture();
+  await renderApp(context, '/classes');
+  act(() => router.push(`/roll/${sessionKey}`));
+
+  await pressControl('All present');
+  await pressControl('Finish');
+
+  expect(await screen.findByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
 });

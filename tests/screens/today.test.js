@@ -68,7 +68,8 @@ describe('a roll not taken last week', () => {
     await pressControl('All present');
     await pressControl('Finish');
 
-    expect(await screen.findByText('All caught up')).toBeOnTheScreen();
+    expect(await screen.findByText('Up next')).toBeOnTheScreen();
+    expect(screen.queryByText('1 roll not taken')).toBeNull();
   });
 
   test('can be cancelled', async () => {
