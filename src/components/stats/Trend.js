@@ -45,6 +45,7 @@ export function Trend({ trend: { interval, points } }) {
               <ListRow
                 key={point.date}
                 accessible
+                tabIndex={0}
                 title={formatInterval(point.date)}
                 subtitle={t('stats.attendedOfExpected', point)}
                 trailing={<RateBar percentage={point.percentage} />}
