@@ -9,7 +9,7 @@ import { useToday } from '../src/hooks/clock';
 import { useCloseScreen } from '../src/hooks/navigation';
 import { useOverdueSessions } from '../src/hooks/sessions';
 import { useTranslation } from '../src/hooks/translation';
-import { OVERDUE_DAY_COUNT } from '../src/services/timetable';
+import { OVERDUE_DAY_COUNT } from '../src/services/sessions/timetable';
 import { MAX_WIDTHS } from '../src/theme/metrics';
 
 export default function OverdueRoute() {

@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { DATE_ORDERS } from '../src/csv/roster/birthDates';
 import { readFileSheets } from '../src/csv/roster/sheets';
 import { createTranslator } from '../src/i18n/translator';
-import { parseRoster } from '../src/services/rosterParsing';
+import { parseRoster } from '../src/services/rosterImport/rosterParsing';
 import { AppError } from '../src/utils/AppError';
 import { toDateString } from '../src/utils/dates';
 

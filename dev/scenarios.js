@@ -1,5 +1,5 @@
 import { FREE_MEMBER_LIMIT } from '../src/config/subscription';
-import { setPasscode } from '../src/services/passcode';
+import { setPasscode } from '../src/services/lock/passcode';
 import { eraseRegister, openRegister } from '../src/services/register';
 import { getPortrait } from './browser/portraits';
 import { seedClubWithPhotos } from './demo/seedClubWithPhotos';

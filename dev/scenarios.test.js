@@ -1,6 +1,6 @@
-import { getMemberQuota } from '../src/services/memberLimit';
+import { getMemberQuota } from '../src/services/subscription/memberLimit';
 import { openRegister } from '../src/services/register';
-import { checkEntitlement } from '../src/services/subscription';
+import { checkEntitlement } from '../src/services/subscription/subscription';
 import { createTestPlatform } from '../tests/support/testPlatform';
 import { createPersistentBilling } from './persistentBilling';
 import { loadScenario } from './scenarios';

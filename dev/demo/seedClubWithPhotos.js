@@ -1,5 +1,5 @@
 import { updateRow } from '../../src/db/rows';
-import { writePhoto } from '../../src/services/photos';
+import { writePhoto } from '../../src/services/members/photos';
 import { createRandom } from './random';
 import { seedDemoClub } from './seedDemoClub';
 

@@ -1,8 +1,8 @@
 import { updateMember } from '../../src/db/members';
 import { updateRow } from '../../src/db/rows';
-import { listClasses } from '../../src/services/classes';
+import { listClasses } from '../../src/services/classes/classes';
 import { getToday } from '../../src/services/clock';
-import { enrolMembers } from '../../src/services/enrolments';
+import { enrolMembers } from '../../src/services/classes/enrolments';
 import { getWeekday } from '../../src/utils/dates';
 import { seedClubWithPhotos } from './seedClubWithPhotos';
 

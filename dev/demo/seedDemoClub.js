@@ -2,7 +2,7 @@ import { insertMembers } from '../../src/db/members';
 import { insertRows } from '../../src/db/rows';
 import { updateSettings } from '../../src/db/settings';
 import { getTimestamp, getToday } from '../../src/services/clock';
-import { readGeneratedSessions } from '../../src/services/timetable';
+import { readGeneratedSessions } from '../../src/services/sessions/timetable';
 import { addDays, getWeekday, parseDate } from '../../src/utils/dates';
 import { normalizeSearchText } from '../../src/utils/text';
 import {

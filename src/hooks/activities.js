@@ -5,7 +5,7 @@ import {
   listActivities,
   listActivityMemberIds,
   updateActivity,
-} from '../services/activities';
+} from '../services/classes/activities';
 import { useServiceMutation, useServiceQuery } from './services';
 
 export function useActivities() {

@@ -1,4 +1,9 @@
-import { createBackup, getRegisterCounts, recordBackup, shareBackup } from '../services/backup';
+import {
+  createBackup,
+  getRegisterCounts,
+  recordBackup,
+  shareBackup,
+} from '../services/backup/backup';
 import { toDateString } from '../utils/dates';
 import { useJob } from './job';
 import { useServiceMutation, useServiceQuery } from './services';

@@ -1,4 +1,4 @@
-import { getBackupReminder } from '../services/backupReminder';
+import { getBackupReminder } from '../services/backup/backupReminder';
 import { useToday } from './clock';
 import { useServiceQuery } from './services';
 import { useTranslation } from './translation';

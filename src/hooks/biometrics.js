@@ -3,7 +3,7 @@ import {
   setBiometricUnlock,
   verifyBiometrics,
   verifyDeviceOwner,
-} from '../services/biometrics';
+} from '../services/lock/biometrics';
 import { useServiceMutation, useServiceQuery } from './services';
 import { useTranslation } from './translation';
 

@@ -1,4 +1,4 @@
-import { countRolls, deleteClasses } from '../services/classDeletion';
+import { countRolls, deleteClasses } from '../services/classes/classDeletion';
 import { useDialog, useSuccessToast } from './feedback';
 import { useServiceMutation } from './services';
 import { useTranslation } from './translation';

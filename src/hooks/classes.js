@@ -1,5 +1,11 @@
-import { createClass, getClass, getClassSessions, listClasses } from '../services/classes';
-import { changeSchedule, changeSlotDates, createSlot, endSlots, getSlot } from '../services/slots';
+import { createClass, getClass, getClassSessions, listClasses } from '../services/classes/classes';
+import {
+  changeSchedule,
+  changeSlotDates,
+  createSlot,
+  endSlots,
+  getSlot,
+} from '../services/classes/slots';
 import { joinDetails } from '../utils/text';
 import { useServiceMutation, useServiceQuery } from './services';
 import { useTimetableMutation } from './timetableChanges';

@@ -1,5 +1,5 @@
-import { exportAllData } from '../services/dataExport';
-import { exportMembers, exportTemplate } from '../services/memberExport';
+import { exportAllData } from '../services/export/dataExport';
+import { exportMembers, exportTemplate } from '../services/export/memberExport';
 import { useToday } from './clock';
 import { useJob } from './job';
 import { useReauthentication } from './reauthentication';

@@ -2,7 +2,7 @@ import {
   deleteEmergencyContact,
   listCallTargets,
   saveEmergencyContact,
-} from '../services/emergencyContacts';
+} from '../services/members/emergencyContacts';
 import { useDialog } from './feedback';
 import { usePlatform, useServiceMutation, useServiceQuery } from './services';
 import { useTranslation } from './translation';

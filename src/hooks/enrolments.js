@@ -3,8 +3,12 @@ import {
   getClassMember,
   moveMember,
   withdrawMember,
-} from '../services/enrolmentChanges';
-import { enrolMembers, listEnrolmentTargets, OVER_CAPACITY_ERROR } from '../services/enrolments';
+} from '../services/classes/enrolmentChanges';
+import {
+  enrolMembers,
+  listEnrolmentTargets,
+  OVER_CAPACITY_ERROR,
+} from '../services/classes/enrolments';
 import { useClassNameFormatter, useClassOptions } from './classes';
 import { useConfirmation } from './feedback';
 import { useServiceMutation, useServiceQuery } from './services';

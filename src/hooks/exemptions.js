@@ -1,4 +1,8 @@
-import { countConvertibleAbsences, deleteExemption, saveExemption } from '../services/exemptions';
+import {
+  countConvertibleAbsences,
+  deleteExemption,
+  saveExemption,
+} from '../services/members/exemptions';
 import { useDialog } from './feedback';
 import { useServiceMutation } from './services';
 import { useTranslation } from './translation';

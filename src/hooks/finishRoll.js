@@ -1,4 +1,4 @@
-import { finishRoll } from '../services/rolls';
+import { finishRoll } from '../services/sessions/rolls';
 import { formatFullName } from '../utils/text';
 import { useDialog, useSuccessToast } from './feedback';
 import { useCloseScreen, useReturnToToday } from './navigation';

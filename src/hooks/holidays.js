@@ -4,8 +4,8 @@ import {
   getHoliday,
   listHolidays,
   updateHoliday,
-} from '../services/holidays';
-import { findHoliday } from '../services/sessionGeneration';
+} from '../services/sessions/holidays';
+import { findHoliday } from '../services/sessions/sessionGeneration';
 import { useServiceMutation, useServiceQuery } from './services';
 import { useTimetableMutation } from './timetableChanges';
 

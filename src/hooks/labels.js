@@ -4,7 +4,7 @@ import {
   listLabels,
   reorderCategories,
   saveLabel,
-} from '../services/labels';
+} from '../services/members/labels';
 import { useServiceMutation, useServiceQuery } from './services';
 
 export const isDuplicateLabel = (error) => error?.code === DUPLICATE_LABEL_ERROR;

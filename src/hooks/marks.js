@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { shallowEqual, useSelector, useStore } from 'react-redux';
-import { saveMarks } from '../services/rolls';
+import { saveMarks } from '../services/sessions/rolls';
 import {
   clearUndoStack,
   commitWrite,

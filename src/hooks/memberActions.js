@@ -1,5 +1,9 @@
-import { countMemberRecords, deleteMembers } from '../services/memberDeletion';
-import { addMembersToGroup, setMembersArchived, setMembersCategory } from '../services/members';
+import { countMemberRecords, deleteMembers } from '../services/members/memberDeletion';
+import {
+  addMembersToGroup,
+  setMembersArchived,
+  setMembersCategory,
+} from '../services/members/members';
 import { useEnrolMembers } from './enrolments';
 import { useConfirmation, useSuccessToast } from './feedback';
 import { useServiceMutation } from './services';

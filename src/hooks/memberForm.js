@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { MEMBER_LIMIT_ERROR } from '../services/memberLimit';
-import { createMember, editMember, findDuplicateMember } from '../services/members';
+import { MEMBER_LIMIT_ERROR } from '../services/subscription/memberLimit';
+import { createMember, editMember, findDuplicateMember } from '../services/members/members';
 import { createMemberFormSchema } from '../services/schemas/member';
 import { formatFullName } from '../utils/text';
 import { useToday } from './clock';

@@ -1,10 +1,10 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { exportMemberData } from '../services/memberDataExport';
-import { getMemberQuota } from '../services/memberLimit';
-import { getMemberProfile, listMemberHistory } from '../services/memberProfile';
-import { listMemberIds, listMembers } from '../services/members';
-import { saveMarks } from '../services/rolls';
+import { exportMemberData } from '../services/export/memberDataExport';
+import { getMemberQuota } from '../services/subscription/memberLimit';
+import { getMemberProfile, listMemberHistory } from '../services/members/memberProfile';
+import { listMemberIds, listMembers } from '../services/members/members';
+import { saveMarks } from '../services/sessions/rolls';
 import { useToday } from './clock';
 import { usePrintMutation } from './printing';
 import { useServiceMutation, useServiceQuery } from './services';

@@ -1,4 +1,4 @@
-import { deleteObservation, saveObservation } from '../services/observations';
+import { deleteObservation, saveObservation } from '../services/members/observations';
 import { useServiceMutation } from './services';
 
 export function useSaveObservation() {

@@ -5,7 +5,7 @@ import {
   removePasscode,
   setPasscode,
   verifyPasscode,
-} from '../services/passcode';
+} from '../services/lock/passcode';
 import { useConfirmation } from './feedback';
 import { usePasscodeSetup } from './reauthentication';
 import { usePlatform, useServiceMutation } from './services';

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { pickPhoto, readPhotoUri, takeRecoveredPhoto } from '../services/photos';
+import { pickPhoto, readPhotoUri, takeRecoveredPhoto } from '../services/members/photos';
 import { useServiceContext, useServiceMutation, useServiceQuery } from './services';
 
 const PHOTO_CACHE_MS = 30_000;

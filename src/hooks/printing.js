@@ -1,4 +1,4 @@
-import { printClassList, printRegister } from '../services/printing';
+import { printClassList, printRegister } from '../services/export/printing';
 import { useServiceMutation } from './services';
 import { useTranslation } from './translation';
 

@@ -2,7 +2,7 @@ import { bindActionCreators } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { describeFilters } from '../i18n/reportLabels';
-import { listFilterOptions } from '../services/statistics';
+import { listFilterOptions } from '../services/statistics/statistics';
 import { reportSlice, selectReportDraft } from '../store/reportSlice';
 import { resolveFilters } from '../utils/periods';
 import { useToday } from './clock';

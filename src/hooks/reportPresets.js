@@ -5,7 +5,7 @@ import {
   PRESET_NAME_ERROR,
   renamePreset,
   updatePreset,
-} from '../services/reportPresets';
+} from '../services/statistics/reportPresets';
 import { useDeletionConfirmation, useSuccessToast } from './feedback';
 import { useReportActions, useReportDraft } from './reportDraft';
 import { useServiceMutation, useServiceQuery } from './services';

@@ -1,5 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { exportReport, previewReport } from '../services/reports';
+import { exportReport, previewReport } from '../services/statistics/reports';
 import { useJob } from './job';
 import { useReportDraft } from './reportDraft';
 import { useServiceQuery } from './services';

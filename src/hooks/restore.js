@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { isBackupError } from '../security/backupErrors';
-import { openBackup, pickBackupFile } from '../services/backupFile';
-import { restoreBackup } from '../services/restore';
+import { openBackup, pickBackupFile } from '../services/backup/backupFile';
+import { restoreBackup } from '../services/backup/restore';
 import { useJob } from './job';
 import { usePlatform, useServiceMutation } from './services';
 import { useRestartApp } from './startup';

@@ -1,5 +1,10 @@
 import { useDispatch } from 'react-redux';
-import { addMembersToRoll, getRoll, removeMemberFromRoll, resetRoll } from '../services/rolls';
+import {
+  addMembersToRoll,
+  getRoll,
+  removeMemberFromRoll,
+  resetRoll,
+} from '../services/sessions/rolls';
 import { clearUndoStack, loadMarks } from '../store/rollSlice';
 import { useServiceMutation, useServiceQuery } from './services';
 

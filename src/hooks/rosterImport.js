@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
-import { getImportBaseline, importRoster } from '../services/rosterImport';
-import { parseRoster } from '../services/rosterParsing';
-import { planImport } from '../services/rosterPlanning';
-import { pickRosterSource, readPastedSource } from '../services/rosterSource';
+import { getImportBaseline, importRoster } from '../services/rosterImport/rosterImport';
+import { parseRoster } from '../services/rosterImport/rosterParsing';
+import { planImport } from '../services/rosterImport/rosterPlanning';
+import { pickRosterSource, readPastedSource } from '../services/rosterImport/rosterSource';
 import { toggleItem } from '../utils/collections';
 import { useToday } from './clock';
 import { useEnrolmentMutation } from './enrolments';

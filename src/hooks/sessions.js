@@ -3,14 +3,18 @@ import {
   createOneOffSession,
   getOneOffSession,
   updateOneOffSession,
-} from '../services/oneOffSessions';
+} from '../services/sessions/oneOffSessions';
 import {
   cancelSession,
   deleteSession,
   reinstateSession,
   saveSessionNote,
-} from '../services/sessions';
-import { listOverdueSessions, listSessions, listSessionSummaries } from '../services/timetable';
+} from '../services/sessions/sessions';
+import {
+  listOverdueSessions,
+  listSessions,
+  listSessionSummaries,
+} from '../services/sessions/timetable';
 import { groupBy } from '../utils/collections';
 import { capitalizeText, joinDetails } from '../utils/text';
 import { useServiceMutation, useServiceQuery } from './services';

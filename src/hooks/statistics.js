@@ -1,13 +1,13 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { getAbsenceStreak, listAbsenceStreaks } from '../services/absenceStreaks';
-import { getRegisterGrid } from '../services/registerGrid';
+import { getAbsenceStreak, listAbsenceStreaks } from '../services/statistics/absenceStreaks';
+import { getRegisterGrid } from '../services/statistics/registerGrid';
 import {
   getAttendanceBreakdown,
   getAttendanceReport,
   getMemberAttendanceCounts,
   hasAttendance,
   listUncountedSessions,
-} from '../services/statistics';
+} from '../services/statistics/statistics';
 import { useServiceQuery } from './services';
 
 const KEEP_PREVIOUS = { placeholderData: keepPreviousData };

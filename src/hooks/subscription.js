@@ -3,14 +3,14 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { MANAGEMENT_URL_BY_STORE } from '../config/subscription';
-import { isEntitlementCheckDue } from '../services/entitlement';
+import { isEntitlementCheckDue } from '../services/subscription/entitlement';
 import {
   checkEntitlement,
   getOffer,
   purchaseSubscription,
   restorePurchases,
   STORE_UNREACHABLE_ERROR,
-} from '../services/subscription';
+} from '../services/subscription/subscription';
 import { useAppStateListener } from './appState';
 import { useExclusiveAction } from './exclusiveAction';
 import { usePlatform, useServiceMutation, useServiceQuery } from './services';

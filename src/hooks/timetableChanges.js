@@ -1,4 +1,4 @@
-import { cancelStoredSessions } from '../services/sessions';
+import { cancelStoredSessions } from '../services/sessions/sessions';
 import { useConfirmation } from './feedback';
 import { useServiceMutation } from './services';
 import { useSessionListFormatter } from './sessions';

@@ -7,7 +7,7 @@ import {
   writeKeyRecord,
 } from '../security/databaseKey';
 import { AppError } from '../utils/AppError';
-import { deleteOrphanPhotos, recoverPendingPhoto } from './photos';
+import { deleteOrphanPhotos, recoverPendingPhoto } from './members/photos';
 
 const KEY_MISSING_ERROR = 'startup.errors.keyMissing';
 

@@ -5,7 +5,7 @@ import { createTestPlatform } from '../../tests/support/testPlatform';
 import { createClassFixture } from '../../tests/support/testRegister';
 import { DATABASE_NAME } from '../db/connection';
 import { writeKeyRecord } from '../security/databaseKey';
-import { listMembers } from './members';
+import { listMembers } from './members/members';
 import { eraseRegister, openRegister } from './register';
 
 function readDatabaseFile(platform, suffix = '') {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { listMembers } from '../../src/services/members';
+import { listMembers } from '../../src/services/members/members';
 import { pressControl, renderApp } from '../support/renderApp';
 import { readRosterFixture } from '../support/rosters';
 import { createTestContext } from '../support/testRegister';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { isBackupError } from '../../src/security/backupErrors';
-import { listMembers } from '../../src/services/members';
+import { listMembers } from '../../src/services/members/members';
 import {
   decryptRecords,
   encryptPlaintext,

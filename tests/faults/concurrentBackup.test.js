@@ -1,4 +1,4 @@
-import { editMember } from '../../src/services/members';
+import { editMember } from '../../src/services/members/members';
 import { decryptContents } from '../support/backupFormat';
 import {
   BACKUP_PASSWORD,

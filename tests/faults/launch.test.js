@@ -1,4 +1,4 @@
-import { listMembers } from '../../src/services/members';
+import { listMembers } from '../../src/services/members/members';
 import { eraseRegister, openRegister } from '../../src/services/register';
 import { createSampleContext, listStoredFiles, reopenRegister } from '../support/backups';
 import { failStatements } from '../support/statements';

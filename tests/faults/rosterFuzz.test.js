@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { readFileSheets } from '../../src/csv/roster/sheets';
 import messages from '../../src/i18n/locales/en/rosterImport.json';
-import { importRoster } from '../../src/services/rosterImport';
-import { parseRoster } from '../../src/services/rosterParsing';
+import { importRoster } from '../../src/services/rosterImport/rosterImport';
+import { parseRoster } from '../../src/services/rosterImport/rosterParsing';
 import { createBackupBytes, readContents, restoreBytes } from '../support/backups';
 import { TODAY } from '../support/testPlatform';
 import { createTestContext } from '../support/testRegister';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { setPasscode } from '../../src/services/passcode';
+import { setPasscode } from '../../src/services/lock/passcode';
 import { getSettings } from '../../src/services/settings';
 import {
   createBackupBytes,

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { createHoliday } from '../../src/services/holidays';
-import { createOneOffSession } from '../../src/services/oneOffSessions';
+import { createHoliday } from '../../src/services/sessions/holidays';
+import { createOneOffSession } from '../../src/services/sessions/oneOffSessions';
 import { pickDateTime, pressControl, renderApp, typeText } from '../support/renderApp';
 import { TODAY } from '../support/testPlatform';
 import { createSeasonFixture, NEXT_WEEK } from '../support/timetable';

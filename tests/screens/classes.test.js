@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { listClasses } from '../../src/services/classes';
-import { finishRoll } from '../../src/services/rolls';
-import { saveSessionNote } from '../../src/services/sessions';
+import { listClasses } from '../../src/services/classes/classes';
+import { finishRoll } from '../../src/services/sessions/rolls';
+import { saveSessionNote } from '../../src/services/sessions/sessions';
 import { advanceTime, pickDateTime, pressControl, renderApp, typeText } from '../support/renderApp';
 import { TODAY } from '../support/testPlatform';
 import { createClassFixture, createTestContext } from '../support/testRegister';

@@ -1,4 +1,4 @@
-import { setPasscode } from '../../src/services/passcode';
+import { setPasscode } from '../../src/services/lock/passcode';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 import { readSharedText } from '../support/sharedFiles';
 import { createClassFixture } from '../support/testRegister';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { listClasses } from '../../src/services/classes';
-import { createSlot } from '../../src/services/slots';
+import { listClasses } from '../../src/services/classes/classes';
+import { createSlot } from '../../src/services/classes/slots';
 import { seedGroup } from '../support/attendanceHistory';
 import { pressControl, renderApp, typeText } from '../support/renderApp';
 import { TODAY } from '../support/testPlatform';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { BackHandler, Keyboard, Platform } from 'react-native';
-import { setBiometricUnlock } from '../../src/services/biometrics';
-import { listMembers } from '../../src/services/members';
-import { setPasscode, verifyPasscode } from '../../src/services/passcode';
+import { setBiometricUnlock } from '../../src/services/lock/biometrics';
+import { listMembers } from '../../src/services/members/members';
+import { setPasscode, verifyPasscode } from '../../src/services/lock/passcode';
 import { getSettings } from '../../src/services/settings';
 import { reopenRegister } from '../support/backups';
 import { registerCleanup } from '../support/cleanup';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { saveEmergencyContact } from '../../src/services/emergencyContacts';
-import { endSlots } from '../../src/services/slots';
+import { saveEmergencyContact } from '../../src/services/members/emergencyContacts';
+import { endSlots } from '../../src/services/classes/slots';
 import {
   createCompleteMemberFixture,
   createMemberFixture,

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { listMembers } from '../../src/services/members';
+import { listMembers } from '../../src/services/members/members';
 import {
   createCompleteMemberFixture,
   createMemberFixture,

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { listLabels, saveLabel } from '../../src/services/labels';
-import { listMembers } from '../../src/services/members';
+import { listLabels, saveLabel } from '../../src/services/members/labels';
+import { listMembers } from '../../src/services/members/members';
 import { createCompleteMemberFixture } from '../support/members';
 import { pressControl, renderApp, typeText } from '../support/renderApp';
 import { readSharedText } from '../support/sharedFiles';

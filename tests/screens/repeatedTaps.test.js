@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { listClasses } from '../../src/services/classes';
-import { listMembers } from '../../src/services/members';
-import { getRoll } from '../../src/services/rolls';
+import { listClasses } from '../../src/services/classes/classes';
+import { listMembers } from '../../src/services/members/members';
+import { getRoll } from '../../src/services/sessions/rolls';
 import { FULL_DISK_MESSAGE, interceptStorageCalls } from '../faults/support/storageCalls';
 import { advanceTime, pressControl, renderApp, typeText } from '../support/renderApp';
 import { countCommits, recordStatements } from '../support/statements';

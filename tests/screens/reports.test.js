@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { updateRow } from '../../src/db/rows';
-import { createPreset, listPresets } from '../../src/services/reportPresets';
+import { createPreset, listPresets } from '../../src/services/statistics/reportPresets';
 import { buildReport, createHistoryFixture } from '../support/attendanceHistory';
 import { pressControl, renderApp, typeText } from '../support/renderApp';
 import { readSharedRows } from '../support/sharedFiles';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import * as markHooks from '../../src/hooks/marks';
-import { getRoll, saveMarks } from '../../src/services/rolls';
+import { getRoll, saveMarks } from '../../src/services/sessions/rolls';
 import { addDays } from '../../src/utils/dates';
 import { getSessionKey } from '../../src/utils/sessionKey';
 import { advanceTime, pressControl, renderApp, typeText } from '../support/renderApp';

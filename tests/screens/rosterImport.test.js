@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { selectFullMembers } from '../../src/db/fullMembers';
-import { listMembers } from '../../src/services/members';
+import { listMembers } from '../../src/services/members/members';
 import { pressControl, renderApp, typeText } from '../support/renderApp';
 import { createWorkbook, importLines, readRosterFixture } from '../support/rosters';
 import { failStatements } from '../support/statements';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { getClass } from '../../src/services/classes';
-import { addMembersToRoll } from '../../src/services/rolls';
+import { getClass } from '../../src/services/classes/classes';
+import { addMembersToRoll } from '../../src/services/sessions/rolls';
 import { pressControl, renderApp } from '../support/renderApp';
 import { TODAY } from '../support/testPlatform';
 import {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createHoliday } from '../../src/services/holidays';
+import { createHoliday } from '../../src/services/sessions/holidays';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 import { failStatements } from '../support/statements';
 import { TODAY } from '../support/testPlatform';

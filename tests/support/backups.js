@@ -1,10 +1,10 @@
 import fs from 'node:fs';
 import { insertRows } from '../../src/db/rows';
-import { createBackup } from '../../src/services/backup';
-import { openBackup } from '../../src/services/backupFile';
-import { readPhoto, writePhoto } from '../../src/services/photos';
+import { createBackup } from '../../src/services/backup/backup';
+import { openBackup } from '../../src/services/backup/backupFile';
+import { readPhoto, writePhoto } from '../../src/services/members/photos';
 import { openRegister } from '../../src/services/register';
-import { restoreBackup } from '../../src/services/restore';
+import { restoreBackup } from '../../src/services/backup/restore';
 import sampleContents from '../fixtures/version-1/contents.json';
 import { writeTemporaryFile } from './node/files';
 import { readSharedFile } from './sharedFiles';

@@ -1,10 +1,10 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { saveEmergencyContact } from '../../src/services/emergencyContacts';
-import { saveLabel } from '../../src/services/labels';
-import { getMemberProfile, listMemberHistory } from '../../src/services/memberProfile';
-import { editMember } from '../../src/services/members';
-import { saveObservation } from '../../src/services/observations';
+import { saveEmergencyContact } from '../../src/services/members/emergencyContacts';
+import { saveLabel } from '../../src/services/members/labels';
+import { getMemberProfile, listMemberHistory } from '../../src/services/members/memberProfile';
+import { editMember } from '../../src/services/members/members';
+import { saveObservation } from '../../src/services/members/observations';
 import { addDays } from '../../src/utils/dates';
 import { getSessionKey } from '../../src/utils/sessionKey';
 import { TODAY } from './testPlatform';

@@ -2,8 +2,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { strToU8, zipSync } from 'fflate';
 import { readTextSheets } from '../../src/csv/roster/sheets';
-import { importRoster } from '../../src/services/rosterImport';
-import { parseRoster } from '../../src/services/rosterParsing';
+import { importRoster } from '../../src/services/rosterImport/rosterImport';
+import { parseRoster } from '../../src/services/rosterImport/rosterParsing';
 import { TODAY } from './testPlatform';
 
 export function readRosterFixture(fileName) {

@@ -1,6 +1,6 @@
 import { FREE_MEMBER_LIMIT } from '../../src/config/subscription';
 import { selectSettings } from '../../src/db/settings';
-import { checkEntitlement } from '../../src/services/subscription';
+import { checkEntitlement } from '../../src/services/subscription/subscription';
 import { createTestContext, generateNames, seedMembers } from './testRegister';
 
 /** Opens a register in free mode that holds `memberCount` members, by default the limit. */

@@ -1,12 +1,12 @@
 import { createFakeBilling } from '../../dev/fakeBilling';
 import { insertRows } from '../../src/db/rows';
 import { updateSettings } from '../../src/db/settings';
-import { createClass } from '../../src/services/classes';
+import { createClass } from '../../src/services/classes/classes';
 import { getTimestamp } from '../../src/services/clock';
-import { enrolMembers } from '../../src/services/enrolments';
-import { createMember } from '../../src/services/members';
+import { enrolMembers } from '../../src/services/classes/enrolments';
+import { createMember } from '../../src/services/members/members';
 import { openRegister } from '../../src/services/register';
-import { finishRoll, getRoll, saveMarks } from '../../src/services/rolls';
+import { finishRoll, getRoll, saveMarks } from '../../src/services/sessions/rolls';
 import { getWeekday } from '../../src/utils/dates';
 import { getSessionKey } from '../../src/utils/sessionKey';
 import { createTestPlatform, TODAY } from './testPlatform';

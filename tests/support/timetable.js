@@ -1,6 +1,6 @@
-import { getRoll } from '../../src/services/rolls';
-import { changeSchedule } from '../../src/services/slots';
-import { listSessions } from '../../src/services/timetable';
+import { getRoll } from '../../src/services/sessions/rolls';
+import { changeSchedule } from '../../src/services/classes/slots';
+import { listSessions } from '../../src/services/sessions/timetable';
 import { getSessionKey } from '../../src/utils/sessionKey';
 import { createClassFixture } from './testRegister';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../hooks/translation';
-import { isOverCapacity } from '../../services/enrolments';
+import { isOverCapacity } from '../../services/classes/enrolments';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 

@@ -9,7 +9,7 @@ import {
   getScheduleOnDate,
   listScheduleChanges,
   pickSchedule,
-} from '../../services/schedules';
+} from '../../services/classes/schedules';
 import { scheduleChangeSchema } from '../../services/schemas/classes';
 import { getLaterDate } from '../../utils/dates';
 import { DateTimeField } from '../form/DateTimeField';

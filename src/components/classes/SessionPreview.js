@@ -1,8 +1,8 @@
 import { useHolidays } from '../../hooks/holidays';
 import { useTranslation } from '../../hooks/translation';
 import { timetableDateSchema } from '../../services/schemas/classes';
-import { generateSessions } from '../../services/sessionGeneration';
-import { SESSION_SEARCH_DAY_COUNT } from '../../services/timetable';
+import { generateSessions } from '../../services/sessions/sessionGeneration';
+import { SESSION_SEARCH_DAY_COUNT } from '../../services/sessions/timetable';
 import { addDays } from '../../utils/dates';
 import { Notice } from '../ui/Notice';
 

@@ -1,7 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../hooks/translation';
-import { REASON_MAX_LENGTH } from '../../services/rolls';
+import { REASON_MAX_LENGTH } from '../../services/sessions/rolls';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
 import { Input } from '../ui/Input';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLayout } from '../../hooks/theme';
 import { useTranslation } from '../../hooks/translation';
-import { hasClass } from '../../services/sessions';
+import { hasClass } from '../../services/sessions/sessions';
 import { SCREEN_MARGIN } from '../../theme/metrics';
 import { formatFullName, normalizeSearchText, splitSearchTerms } from '../../utils/text';
 import { Button } from '../ui/Button';

@@ -5,8 +5,8 @@ import { useSavedMarkCount } from '../../hooks/marks';
 import { useResetRoll } from '../../hooks/rolls';
 import { useCancelSession, useDeleteSession, useReinstateSession } from '../../hooks/sessions';
 import { useTranslation } from '../../hooks/translation';
-import { canResetRoll } from '../../services/rollRules';
-import { hasClass } from '../../services/sessions';
+import { canResetRoll } from '../../services/sessions/rollRules';
+import { hasClass } from '../../services/sessions/sessions';
 import { MenuButton } from '../ui/MenuButton';
 
 export function RollMenu({ session, isEditable }) {

@@ -3,7 +3,7 @@ import { useToday } from '../../hooks/clock';
 import { useMarkActions } from '../../hooks/marks';
 import { useRoll } from '../../hooks/rolls';
 import { useTranslation } from '../../hooks/translation';
-import { getRollMode, isRollEditable } from '../../services/rollRules';
+import { getRollMode, isRollEditable } from '../../services/sessions/rollRules';
 import { QueryScreen } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
 import { RollFooter } from './RollFooter';

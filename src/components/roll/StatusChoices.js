@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useMark } from '../../hooks/marks';
 import { useLayout, useTheme } from '../../hooks/theme';
 import { useTranslation } from '../../hooks/translation';
-import { getClearedStatus } from '../../services/rollRules';
+import { getClearedStatus } from '../../services/sessions/rollRules';
 import { RADII } from '../../theme/metrics';
 import { STATUS_APPEARANCE } from '../../theme/statusAppearance';
 import { Button } from '../ui/Button';

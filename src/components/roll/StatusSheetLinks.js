@@ -5,7 +5,7 @@ import { useEnrolMembers } from '../../hooks/enrolments';
 import { useSuccessToast } from '../../hooks/feedback';
 import { useRemoveMemberFromRoll } from '../../hooks/rolls';
 import { useTranslation } from '../../hooks/translation';
-import { hasClass } from '../../services/sessions';
+import { hasClass } from '../../services/sessions/sessions';
 import { Button } from '../ui/Button';
 
 /** The actions that come up during a roll: recording an exemption, enrolling or removing a visitor. */

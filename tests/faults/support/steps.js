@@ -1,8 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { finishRoll, saveMarks } from '../../../src/services/rolls';
-import { importRoster } from '../../../src/services/rosterImport';
-import { restoreBackup } from '../../../src/services/restore';
+import { finishRoll, saveMarks } from '../../../src/services/sessions/rolls';
+import { importRoster } from '../../../src/services/rosterImport/rosterImport';
+import { restoreBackup } from '../../../src/services/backup/restore';
 import { openBackupBytes, reopenRegister } from '../../support/backups';
 import { createTestPlatform } from '../../support/testPlatform';
 

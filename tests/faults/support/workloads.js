@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import fs from 'node:fs';
-import { createMember } from '../../../src/services/members';
+import { createMember } from '../../../src/services/members/members';
 import { openRegister } from '../../../src/services/register';
 import { addDays } from '../../../src/utils/dates';
 import { getSessionKey } from '../../../src/utils/sessionKey';

@@ -6,7 +6,7 @@ import { usePickPhoto, useRecoveredPhoto } from '../../../hooks/photos';
 import { usePlatform } from '../../../hooks/services';
 import { createStyleHook } from '../../../hooks/theme';
 import { useTranslation } from '../../../hooks/translation';
-import { toPhotoUri } from '../../../services/photos';
+import { toPhotoUri } from '../../../services/members/photos';
 import { RADII } from '../../../theme/metrics';
 import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';

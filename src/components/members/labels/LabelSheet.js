@@ -4,7 +4,7 @@ import { useExclusiveAction } from '../../../hooks/exclusiveAction';
 import { useSchemaForm } from '../../../hooks/forms';
 import { isDuplicateLabel, useSaveLabel } from '../../../hooks/labels';
 import { useTranslation } from '../../../hooks/translation';
-import { getDefaultGroupColour } from '../../../services/labels';
+import { getDefaultGroupColour } from '../../../services/members/labels';
 import { categorySchema, groupSchema } from '../../../services/schemas/labels';
 import { ColourField } from '../../form/ColourField';
 import { TextField } from '../../form/TextField';
