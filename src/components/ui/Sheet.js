@@ -1,6 +1,6 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useLayoutEffect, useRef } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Dimensions, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 import { useAnnouncement } from '../../hooks/announcement';
@@ -19,6 +19,7 @@ import {
 import { Text } from './Text';
 
 const ANIMATION = { duration: TRANSITION_MS };
+const RESIZE_LAYOUT_DELAY_MS = 500;
 
 function Backdrop({ style, ...props }) {
   const styles = useStyles();
@@ -71,6 +72,21 @@ function SheetContent({ title, label = title, sideMargin, onClose, children }) {
   );
 }
 
+/** The library can keep its old position when the window and the content change size together. */
+function useSnapAfterResize(modalRef) {
+  useEffect(() => {
+    let timeoutId;
+    const subscription = Dimensions.addEventListener('change', () => {
+      clearTimeout(timeoutId);
+      timeoutId = setTimeout(() => modalRef.current.snapToIndex(0), RESIZE_LAYOUT_DELAY_MS);
+    });
+    return () => {
+      clearTimeout(timeoutId);
+      subscription.remove();
+    };
+  }, [modalRef]);
+}
+
 /**
  * A bottom sheet, open for as long as it is mounted. It needs a `title`, or else a `label` for screen
  * readers. Its content renders at the app's root, outside the form and navigation contexts.
@@ -84,6 +100,7 @@ export function Sheet({ onClose, isDraggable = true, ...contentProps }) {
   // The backdrop closes the sheet, so it keeps a full target at the sides or else at the top.
   const topMargin = sideMargin < HEIGHTS.touchTarget ? HEIGHTS.touchTarget : SCREEN_MARGIN;
   useHardwareBack(onClose);
+  useSnapAfterResize(modalRef);
 
   useEffect(() => {
     const modal = modalRef.current;
