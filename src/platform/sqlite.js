@@ -1,5 +1,6 @@
 import { Directory, File } from 'expo-file-system';
 import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
+import { createStatementCache } from '../utils/statementCache';
 
 // The main file goes last, so that an interrupted deletion leaves no log beside a new database.
 const DATABASE_FILE_SUFFIXES = ['-wal', '-shm', '-journal', ''];
@@ -10,11 +11,22 @@ const getDatabaseFile = (fileName) => new File(getDirectoryUri(), fileName);
 /** Opens `name` with expo-sqlite, whether or not that build has SQLCipher. */
 export async function openConnection(name) {
   const database = await openDatabaseAsync(name, { useNewConnection: true });
+  const { executeStatement, finalizeStatements } = createStatementCache({
+    prepareStatement: (sql) => database.prepareAsync(sql),
+    finalizeStatement: (statement) => statement.finalizeAsync(),
+  });
   return {
     exec: (sql) => database.execAsync(sql),
-    run: (sql, parameters) => database.runAsync(sql, parameters),
-    all: (sql, parameters) => database.getAllAsync(sql, parameters),
-    close: () => database.closeAsync(),
+    run: (sql, parameters) =>
+      executeStatement(sql, (statement) => statement.executeAsync(parameters)),
+    all: (sql, parameters) =>
+      executeStatement(sql, async (statement) =>
+        (await statement.executeAsync(parameters)).getAllAsync(),
+      ),
+    async close() {
+      await finalizeStatements();
+      await database.closeAsync();
+    },
   };
 }
 

@@ -20,9 +20,13 @@ jest.mock('expo-file-system', () => ({
 }));
 
 function mockNativeDatabase(cipherVersionRows) {
+  const statement = {
+    executeAsync: jest.fn(async () => ({ getAllAsync: async () => cipherVersionRows })),
+    finalizeAsync: jest.fn(),
+  };
   const database = {
-    getAllAsync: jest.fn().mockResolvedValue(cipherVersionRows),
-    runAsync: jest.fn(),
+    statement,
+    prepareAsync: jest.fn(async () => statement),
     closeAsync: jest.fn(),
   };
   openDatabaseAsync.mockResolvedValue(database);
@@ -44,7 +48,8 @@ test('binds parameters as a positional array', async () => {
 
   await connection.run('DELETE FROM members WHERE id = ?', ['m1']);
 
-  expect(database.runAsync).toHaveBeenCalledWith('DELETE FROM members WHERE id = ?', ['m1']);
+  expect(database.prepareAsync).toHaveBeenLastCalledWith('DELETE FROM members WHERE id = ?');
+  expect(database.statement.executeAsync).toHaveBeenLastCalledWith(['m1']);
 });
 
 test('deletes a database with its log files and no other file', async () => {

@@ -24,8 +24,14 @@ jest.mock('../../src/routeContext', () => ({
 function mockExpoSqliteWithSqlcipher() {
   const { sqlite } = createTestPlatform();
   openDatabaseAsync.mockImplementation(async (name) => {
-    const { exec, run, all, close } = await sqlite.openDatabase(name);
-    return { execAsync: exec, runAsync: run, getAllAsync: all, closeAsync: close };
+    const { exec, all, close } = await sqlite.openDatabase(name);
+    const prepareAsync = async (sql) => ({
+      async executeAsync(parameters) {
+        const rows = await all(sql, parameters);
+        return { getAllAsync: async () => rows };
+      },
+    });
+    return { execAsync: exec, prepareAsync, closeAsync: close };
   });
 }
 

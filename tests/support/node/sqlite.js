@@ -1,19 +1,11 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { Database } from '@signalapp/sqlcipher';
-
-function executeStatement(database, sql, execute) {
-  const statement = database.prepare(sql);
-  try {
-    return execute(statement);
-  } finally {
-    statement.close();
-  }
-}
+import { createStatementCache } from '../../../src/utils/statementCache';
 
 /**
- * The sqlite adapter on real SQLCipher files in `directory`. Like the device's, it prepares each
- * statement anew. `onStatement(sql)` runs before each one, to observe it or to throw in its place.
+ * The sqlite adapter on real SQLCipher files in `directory`. Like the device's, it reuses its
+ * statements. `onStatement(sql)` runs before each one, to observe it or to throw in its place.
  */
 export function createNodeSqlite(directory) {
   const openDatabases = new Set();
@@ -31,17 +23,22 @@ export function createNodeSqlite(directory) {
       openDatabases.add(database);
       // The device's default, which this binding overrides.
       database.exec('PRAGMA foreign_keys = OFF');
+      const { executeStatement } = createStatementCache({
+        prepareStatement: (sql) => database.prepare(sql, { persistent: true }),
+        finalizeStatement: (statement) => statement.close(),
+      });
       const observeCalls = (execute) => async (sql, parameters) => {
+        if (!openDatabases.has(database)) throw new Error(`database ${name} is closed`);
         sqlite.onStatement?.(sql);
         return execute(sql, parameters);
       };
       return {
         exec: observeCalls((sql) => database.exec(sql)),
         run: observeCalls((sql, parameters) =>
-          executeStatement(database, sql, (statement) => statement.run(parameters)),
+          executeStatement(sql, (statement) => statement.run(parameters)),
         ),
         all: observeCalls((sql, parameters) =>
-          executeStatement(database, sql, (statement) => statement.all(parameters)),
+          executeStatement(sql, (statement) => statement.all(parameters)),
         ),
         close: async () => closeDatabase(database),
       };
