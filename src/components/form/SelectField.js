@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { Platform, StyleSheet, View } from 'react-native';
 import { createStyleHook } from '../../hooks/theme';
 import { useTranslation } from '../../hooks/translation';
+import { RADII } from '../../theme/metrics';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { Field } from './Field';
@@ -44,13 +45,18 @@ function WheelSelect({ boxProps, pickerProps }) {
   );
 }
 
-/** The Android picker opens its own dialog, so it lies invisibly over the box. */
+/**
+ * The Android picker opens its own dialog. The box covers it and lets touches through, because
+ * TalkBack would skip a transparent picker.
+ */
 function DialogSelect({ boxProps, pickerProps }) {
   const styles = useStyles();
   return (
-    <View>
-      <PickerBox {...boxProps} />
-      <OptionPicker {...pickerProps} style={[StyleSheet.absoluteFill, styles.invisible]} />
+    <View style={styles.dialogSelect}>
+      <OptionPicker {...pickerProps} style={[StyleSheet.absoluteFill, styles.coveredPicker]} />
+      <View style={styles.cover}>
+        <PickerBox {...boxProps} />
+      </View>
     </View>
   );
 }
@@ -86,6 +92,7 @@ export function SelectField({ name, label, isRequired, hint, options }) {
 
 const useStyles = createStyleHook(({ colours }) => ({
   wheelItem: { color: colours.text },
-  // TalkBack skips a view whose opacity is 0.
-  invisible: { opacity: 0.01 },
+  dialogSelect: { borderRadius: RADII.field, overflow: 'hidden' },
+  coveredPicker: { borderWidth: 0, color: colours.text, backgroundColor: colours.surface },
+  cover: { pointerEvents: 'none' },
 }));
