@@ -16,6 +16,7 @@ jest.mock('expo-secure-store', () => ({ getItemAsync: async () => null, setItemA
 jest.mock('expo-crypto', () => ({
   getRandomBytesAsync: async (byteCount) => new Uint8Array(byteCount).fill(0xab),
 }));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 // require.context exists only in Metro.
 jest.mock('../../src/routeContext', () => ({
   routeContext: require('expo-router/testing-library').getMockContext('./app'),
