@@ -12,7 +12,10 @@ jest.mock('expo-sqlite', () => ({
   defaultDatabaseDirectory: '/data/SQLite',
   openDatabaseAsync: jest.fn(),
 }));
-jest.mock('expo-secure-store', () => ({ getItemAsync: async () => null, setItemAsync: jest.fn() }));
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: async () => null,
+  setItemAsync: jest.fn().mockResolvedValue(),
+}));
 jest.mock('expo-crypto', () => ({
   getRandomBytesAsync: async (byteCount) => new Uint8Array(byteCount).fill(0xab),
 }));
