@@ -15,7 +15,7 @@ async function createDevPlatform() {
   const isBrowser = Platform.OS === 'web';
   const platform = {
     ...createDevicePlatform(),
-    ...(isBrowser && createBrowserAdapters()),
+    ...(isBrowser && createBrowserAdapters(urlParameters)),
     billing: createPersistentBilling({
       storage: isBrowser ? localStorage : { getItem, setItem },
       mode: urlParameters.billing ?? 'succeed',

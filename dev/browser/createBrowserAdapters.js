@@ -4,12 +4,13 @@ import { datePicker } from './datePicker';
 import { files, shareSheet } from './files';
 import { photoStore } from './photoStore';
 import { printer } from './printer';
+import { createBiometrics, createImagePicker } from './sensors';
 import { keyStore, sqlite } from './storage';
 
 const doNothing = async () => {};
 
 /** Returns stand-ins for the adapters that cannot run in a browser. */
-export function createBrowserAdapters() {
+export function createBrowserAdapters({ biometrics, camera }) {
   // BottomSheetTextInput calls this on blur, and react-native-web has it under its former name.
   TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
   // It also identifies its input through this method, and logs a warning without it.
@@ -19,10 +20,11 @@ export function createBrowserAdapters() {
   preserveCoveredScreenLayout();
 
   return {
-    biometrics: { isAvailable: async () => false, hasDeviceLock: async () => false },
+    biometrics: createBiometrics({ isEnrolled: biometrics === 'enrolled' }),
     datePicker,
     files,
     haptics: { signalSelection: doNothing, signalSuccess: doNothing },
+    imagePicker: createImagePicker({ isDenied: camera === 'denied' }),
     keyStore,
     photoStore,
     printer,

@@ -12,5 +12,7 @@ function consumeUrlParameter(name) {
 
 export const urlParameters = {
   billing: consumeUrlParameter('billing'),
+  biometrics: consumeUrlParameter('biometrics'),
+  camera: consumeUrlParameter('camera'),
   scenario: consumeUrlParameter('scenario'),
 };

@@ -15,6 +15,7 @@ const TOURS = {
   backup: require('./backup'),
   lock: require('./lock'),
   subscription: require('./subscription'),
+  rareStates: require('./rareStates'),
 };
 
 module.exports = { TOURS };
