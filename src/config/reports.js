@@ -12,8 +12,15 @@ export const MIN_ABSENCE_STREAK = 3;
 
 export const ROW_TYPES = ['record', 'member', 'session'];
 
-const MEMBER_COLUMNS = ['lastName', 'firstName', 'birthDate', 'licenceNo', 'category', 'groups'];
-const SESSION_COLUMNS = ['date', 'startTime', 'endTime', 'activity', 'location'];
+export const MEMBER_COLUMNS = [
+  'lastName',
+  'firstName',
+  'birthDate',
+  'licenceNo',
+  'category',
+  'groups',
+];
+export const SESSION_COLUMNS = ['date', 'startTime', 'endTime', 'activity', 'location'];
 
 /** The columns that each row type offers, in the order of the file. */
 export const AVAILABLE_COLUMNS = {

@@ -1,3 +1,4 @@
+import { memoizeByKey } from '../utils/collections';
 import { escapeFormula } from './cellEscapes';
 
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -20,11 +21,9 @@ function formatCell(value, dialect) {
 /** Formats `rows`, each an array of text, numbers and null, as CSV lines. */
 export function formatCsvRows(rows, language) {
   const dialect = DIALECTS[language];
-  return rows
-    .map(
-      (row) => row.map((value) => formatCell(value, dialect)).join(dialect.separator) + LINE_ENDING,
-    )
-    .join('');
+  // Attendance rows repeat a few dates, names and statuses.
+  const formatValue = memoizeByKey((value) => formatCell(value, dialect));
+  return rows.map((row) => row.map(formatValue).join(dialect.separator) + LINE_ENDING).join('');
 }
 
 /**

@@ -1,4 +1,5 @@
 import { ABSENT_STATUSES, ATTENDED_STATUSES } from '../config/attendance';
+import { buildActiveMemberCondition } from './conditions';
 import { buildCountedRecords, isWideScope } from './countedRecords';
 import { JSON_LIST } from './rows';
 
@@ -13,21 +14,24 @@ const LAST_ATTENDED_AT = `coalesce(max(${STARTS_AT}) FILTER (WHERE ${IS_ATTENDED
 
 /**
  * Selects `{ memberId, absenceCount, firstDate, lastDate }` for the absences in `scope` that follow
- * each member's last attendance. Exempt and unmarked records neither extend nor end a streak.
+ * each member's last attendance, if there are `minAbsenceCount` or more. Exempt and unmarked records
+ * neither extend nor end a streak.
  */
-export function selectAbsenceStreaks(database, scope) {
-  const records = buildCountedRecords(scope);
+export function selectAbsenceStreaks(database, scope, minAbsenceCount) {
+  const { sql, parameters } = buildCountedRecords(scope);
   return database.all(
-    `WITH lastAttendances AS MATERIALIZED (
-       SELECT memberId, ${LAST_ATTENDED_AT} AS attendedAt ${records.sql} GROUP BY memberId
+    `WITH absences AS MATERIALIZED (
+       SELECT memberId, date, ${STARTS_AT} AS absentAt ${sql} AND ${IS_ABSENT}
      ),
-     absences AS MATERIALIZED (
-       SELECT memberId, date, ${STARTS_AT} AS absentAt ${records.sql} AND ${IS_ABSENT}
+     lastAttendances AS MATERIALIZED (
+       SELECT memberId, ${LAST_ATTENDED_AT} AS attendedAt ${sql}
+         AND +memberId IN (SELECT memberId FROM absences GROUP BY memberId HAVING count(*) >= ?)
+       GROUP BY memberId
      )
      SELECT memberId, count(*) AS absenceCount, min(date) AS firstDate, max(date) AS lastDate
      FROM absences JOIN lastAttendances USING (memberId)
-     WHERE absentAt > attendedAt GROUP BY memberId`,
-    [...records.parameters, ...records.parameters],
+     WHERE absentAt > attendedAt GROUP BY memberId HAVING absenceCount >= ?`,
+    [...parameters, ...parameters, minAbsenceCount, minAbsenceCount],
   );
 }
 
@@ -44,14 +48,17 @@ export async function selectLastCountedDate(database, scope) {
  */
 export async function selectNonAttendingMemberIds(database, { scope, recentScope }) {
   const recentRecords = buildCountedRecords(recentScope);
-  const records = isWideScope(scope) ? null : buildCountedRecords(scope);
+  const records = buildCountedRecords(scope);
+  const candidates = isWideScope(scope)
+    ? { sql: 'SELECT id AS memberId FROM members', parameters: [] }
+    : { sql: `SELECT memberId ${records.sql} AND ${IS_ABSENT}`, parameters: records.parameters };
   const members = await database.all(
-    `SELECT id FROM members
-     WHERE archived = 0 AND id NOT IN (SELECT memberId ${recentRecords.sql} AND ${IS_ATTENDED})
-       ${records ? `AND id IN (SELECT memberId ${records.sql} AND ${IS_ABSENT})` : ''}`,
-    [...recentRecords.parameters, ...(records?.parameters ?? [])],
+    `SELECT memberId
+     FROM (${candidates.sql} EXCEPT SELECT memberId ${recentRecords.sql} AND ${IS_ATTENDED})
+     WHERE ${buildActiveMemberCondition('memberId')}`,
+    [...candidates.parameters, ...recentRecords.parameters],
   );
-  return members.map((member) => member.id);
+  return members.map(({ memberId }) => memberId);
 }
 
 /** Selects the unarchived members among `memberIds`, in name order. */

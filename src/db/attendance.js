@@ -1,6 +1,22 @@
 import { buildEnrolledCondition } from './conditions';
 import { insertRows, JSON_LIST } from './rows';
 
+/** Returns a Map from session id to its records, each `{ memberId, status, reason, markedAt }`. */
+export async function selectRecordsBySession(database, sessionIds) {
+  const rows = await database.all(
+    `SELECT sessionId, json_group_array(json_array(memberId, status, reason, markedAt)) AS json
+     FROM attendance WHERE sessionId IN ${JSON_LIST} GROUP BY sessionId`,
+    [JSON.stringify(sessionIds)],
+  );
+  const toRecord = ([memberId, status, reason, markedAt]) => ({
+    memberId,
+    status,
+    reason,
+    markedAt,
+  });
+  return new Map(rows.map(({ sessionId, json }) => [sessionId, JSON.parse(json).map(toRecord)]));
+}
+
 /** Inserts `records`, replacing the mark of members who already have one in that session. */
 export function upsertAttendance(database, records) {
   return insertRows(

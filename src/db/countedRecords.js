@@ -9,15 +9,14 @@ const SESSION_CONDITIONS = {
   endDate: 'sessions.date <= ?',
   activityId: 'sessions.activityId = ?',
   slotId: 'sessions.slotId = ?',
-  sessionIds: `sessions.id IN ${JSON_LIST}`,
 };
 
 const MEMBER_CONDITIONS = {
-  memberId: 'attendance.memberId = ?',
-  memberIds: `attendance.memberId IN ${JSON_LIST}`,
+  memberId: 'memberId = ?',
+  memberIds: `memberId IN ${JSON_LIST}`,
   // The unary plus stops SQLite from seeking every listed member in every session.
-  categoryId: '+attendance.memberId IN (SELECT id FROM members WHERE categoryId = ?)',
-  groupId: '+attendance.memberId IN (SELECT memberId FROM memberGroups WHERE groupId = ?)',
+  categoryId: '+memberId IN (SELECT id FROM members WHERE categoryId = ?)',
+  groupId: '+memberId IN (SELECT memberId FROM memberGroups WHERE groupId = ?)',
 };
 
 const LONG_PERIOD_DAYS = 183;
@@ -32,31 +31,24 @@ function buildCondition(baseSql, conditions, scope) {
   };
 }
 
-/** `buildSql(sessionSql, memberSql)` must use its two conditions in that order. */
+/** Returns `{ sql, parameters }` for the condition that `scope` puts on a `memberId` column. */
+export function buildMemberCondition(scope) {
+  return buildCondition('true', MEMBER_CONDITIONS, scope);
+}
+
+/** `buildSql(sessionSql)` returns FROM and WHERE clauses, to which the member condition is added. */
 function buildClauses(scope, buildSql) {
   const session = buildCondition(`sessions.status = 'done'`, SESSION_CONDITIONS, scope);
-  const member = buildCondition('true', MEMBER_CONDITIONS, scope);
+  const member = buildMemberCondition(scope);
   return {
-    sql: buildSql(session.sql, member.sql),
+    sql: `${buildSql(session.sql)} AND ${member.sql}`,
     parameters: [...session.parameters, ...member.parameters],
   };
 }
 
-/**
- * Returns `{ sql, parameters }` for the FROM and WHERE clauses of the records that count in
- * `scope`: those of finished, uncancelled sessions.
- */
-export function buildCountedRecords(scope) {
-  // CROSS JOIN fixes the join order: a few members are read by their index, the rest by session.
-  const tables =
-    scope.memberId || scope.memberIds
-      ? 'attendance CROSS JOIN sessions'
-      : 'sessions CROSS JOIN attendance';
-  return buildClauses(
-    scope,
-    (sessionSql, memberSql) =>
-      `FROM ${tables} ON sessionId = sessions.id WHERE ${sessionSql} AND ${memberSql}`,
-  );
+/** Returns whether `scope` names its members, whose records are then read through their index. */
+function isMemberScope(scope) {
+  return Boolean(scope.memberId || scope.memberIds);
 }
 
 /** Returns whether `scope` covers every class over a long period. */
@@ -66,15 +58,43 @@ export function isWideScope({ activityId, slotId, startDate, endDate }) {
 }
 
 /**
- * Like buildCountedRecords, for a query that groups by member and reads no column of `sessions`.
- * For a wide scope, scanning the index by member takes half the time of sorting the records.
+ * Returns `{ sql, parameters }` for the FROM and WHERE clauses of the records that count in
+ * `scope`: those of finished, uncancelled sessions.
  */
-export function buildCountedRecordsByMember(scope) {
-  if (!isWideScope(scope)) return buildCountedRecords(scope);
+export function buildCountedRecords(scope) {
+  // CROSS JOIN fixes the join order.
+  const tables = isMemberScope(scope)
+    ? 'attendance CROSS JOIN sessions'
+    : 'sessions CROSS JOIN attendance';
   return buildClauses(
     scope,
-    (sessionSql, memberSql) =>
-      `FROM attendance
-       WHERE +sessionId IN (SELECT id FROM sessions WHERE ${sessionSql}) AND ${memberSql}`,
+    (sessionSql) => `FROM ${tables} ON sessionId = sessions.id WHERE ${sessionSql}`,
+  );
+}
+
+/**
+ * Like buildCountedRecords, for a query that groups by `sessionId` and reads no column of `sessions`.
+ * The records are read in their stored order, so grouping them needs no sort.
+ */
+export function buildCountedRecordsBySession(scope) {
+  if (isMemberScope(scope)) return buildCountedRecords(scope);
+  return buildClauses(
+    scope,
+    (sessionSql) =>
+      `FROM attendance WHERE sessionId IN (SELECT id FROM sessions WHERE ${sessionSql})`,
+  );
+}
+
+/**
+ * Like buildCountedRecords, for a query that groups by `memberId` and reads no column of `sessions`.
+ * For a wide scope, scanning the index by member is faster than sorting the records, and the sessions
+ * to leave out are usually fewer than those to count.
+ */
+export function buildCountedRecordsByMember(scope) {
+  if (!isWideScope(scope)) return buildCountedRecordsBySession(scope);
+  return buildClauses(
+    scope,
+    (sessionSql) =>
+      `FROM attendance WHERE sessionId NOT IN (SELECT id FROM sessions WHERE NOT (${sessionSql}))`,
   );
 }

@@ -1,5 +1,4 @@
 import { selectJsonItems } from './jsonItems';
-import { JSON_LIST } from './rows';
 
 // An export table is `{ columns, from, orderBy }`. `columns` maps each CSV heading to its SQL.
 
@@ -92,14 +91,4 @@ export function selectExportSessions(database) {
     `SELECT sessions.id, date, startTime, activities.name AS activityName
      FROM sessions ${JOIN_ACTIVITIES} ORDER BY date, startTime, sessions.id`,
   );
-}
-
-/** Returns a Map from session id to its records, each `[memberId, status, reason, markedAt]`. */
-export async function selectRecordsBySession(database, sessionIds) {
-  const rows = await database.all(
-    `SELECT sessionId, json_group_array(json_array(memberId, status, reason, markedAt)) AS recordsJson
-     FROM attendance WHERE sessionId IN ${JSON_LIST} GROUP BY sessionId`,
-    [JSON.stringify(sessionIds)],
-  );
-  return new Map(rows.map((row) => [row.sessionId, JSON.parse(row.recordsJson)]));
 }

@@ -12,12 +12,32 @@ const SELECT_SESSIONS = `
   FROM sessions JOIN activities ON activities.id = sessions.activityId
     LEFT JOIN slots ON slots.id = sessions.slotId`;
 
-/** Selects the stored sessions of the range, or only those of `slotId`. */
-export function selectSessions(database, { startDate, endDate, slotId }) {
-  return database.all(
-    `${SELECT_SESSIONS} WHERE date BETWEEN ? AND ? ${slotId ? 'AND slotId = ?' : ''}`,
-    slotId ? [startDate, endDate, slotId] : [startDate, endDate],
+/** Returns `{ sql, parameters }` for the sessions of the range, or only those of `slotId`. */
+function buildRangeCondition({ startDate, endDate, slotId }) {
+  return slotId
+    ? { sql: 'date BETWEEN ? AND ? AND slotId = ?', parameters: [startDate, endDate, slotId] }
+    : { sql: 'date BETWEEN ? AND ?', parameters: [startDate, endDate] };
+}
+
+export function selectSessions(database, range) {
+  const { sql, parameters } = buildRangeCondition(range);
+  return database.all(`${SELECT_SESSIONS} WHERE ${sql}`, parameters);
+}
+
+/** Selects the stored sessions of `range` that are neither done nor cancelled. */
+export function selectScheduledSessions(database, range) {
+  const { sql, parameters } = buildRangeCondition(range);
+  return database.all(`${SELECT_SESSIONS} WHERE status = 'scheduled' AND ${sql}`, parameters);
+}
+
+/** Returns a Map from slot id to the Set of dates of its stored sessions in `range`. */
+export async function selectStoredDatesBySlot(database, range) {
+  const { sql, parameters } = buildRangeCondition(range);
+  const rows = await database.all(
+    `SELECT slotId, group_concat(date) AS dates FROM sessions WHERE ${sql} GROUP BY slotId`,
+    parameters,
   );
+  return new Map(rows.map(({ slotId, dates }) => [slotId, new Set(dates.split(','))]));
 }
 
 /** Selects a stored session by `id`, or by `slotId` and `date`. */

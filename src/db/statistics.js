@@ -1,18 +1,23 @@
 import { ATTENDANCE_STATUSES } from '../config/attendance';
 import { buildStatusCountColumns } from './conditions';
-import { buildCountedRecords, buildCountedRecordsByMember } from './countedRecords';
+import {
+  buildCountedRecords,
+  buildCountedRecordsByMember,
+  buildCountedRecordsBySession,
+  buildMemberCondition,
+} from './countedRecords';
 import { buildJsonObject, selectJsonItems } from './jsonItems';
 
 const STATUS_COUNTS = buildStatusCountColumns('attendance.status');
 const STATUS_SUMS = ATTENDANCE_STATUSES.map(
   (status) => `sum(iif(status = '${status}', recordCount, 0)) AS ${status}`,
 ).join(', ');
-const JOIN_MEMBERS = 'CROSS JOIN members ON members.id = records.memberId';
+const JOIN_MEMBERS = 'CROSS JOIN members ON members.id = memberId';
 const NAME_ORDER = 'sortName, members.id';
-const TIME_ORDER = 'records.date, records.startTime, records.id';
 
 // The SQL of each column that a caller can ask for.
-const COLUMN_SQL = {
+const MEMBER_COLUMN_SQL = {
+  id: 'members.id',
   lastName: 'members.lastName',
   firstName: 'members.firstName',
   birthDate: 'members.birthDate',
@@ -23,24 +28,41 @@ const COLUMN_SQL = {
     SELECT group_concat(name, '|' ORDER BY normalizedName)
     FROM memberGroups JOIN groups ON groups.id = groupId WHERE memberId = members.id
   )`,
-  slotId: 'records.slotId',
-  activityId: 'records.activityId',
-  date: 'records.date',
-  startTime: 'records.startTime',
-  endTime: 'records.endTime',
-  location: 'records.location',
-  note: 'records.note',
-  activity: '(SELECT name FROM activities WHERE id = records.activityId)',
-  memberId: 'records.memberId',
-  status: 'records.attendanceStatus',
-  reason: 'records.reason',
+};
+const SESSION_COLUMN_SQL = {
+  id: 'sessions.id',
+  slotId: 'sessions.slotId',
+  activityId: 'sessions.activityId',
+  date: 'sessions.date',
+  startTime: 'sessions.startTime',
+  endTime: 'sessions.endTime',
+  location: 'sessions.location',
+  note: 'sessions.note',
+  activity: '(SELECT name FROM activities WHERE id = sessions.activityId)',
 };
 
-/** The JSON object `{ id, countsByStatus, ...columns }` of a row with a column per status. */
-function buildCountsItem(idSql, columns) {
-  const counts = Object.fromEntries(ATTENDANCE_STATUSES.map((status) => [status, status]));
-  const details = Object.fromEntries(columns.map((column) => [column, COLUMN_SQL[column]]));
-  return buildJsonObject({ id: idSql, countsByStatus: buildJsonObject(counts), ...details });
+/** Returns an object that maps `keys` to the `values` from `startIndex` on. */
+function createObject(keys, values, startIndex = 0) {
+  const object = {};
+  keys.forEach((key, index) => {
+    object[key] = values[startIndex + index];
+  });
+  return object;
+}
+
+/**
+ * Selects `{ id, ...columns, countsByStatus }` from rows that have a column per status. They are read
+ * as arrays, since the names of the statuses would be half of the JSON.
+ */
+async function selectCountItems(database, { columns, sqlByColumn, ...query }) {
+  const keys = ['id', ...columns];
+  const valuesSql = [...keys.map((key) => sqlByColumn[key]), ...ATTENDANCE_STATUSES].join(', ');
+  const rows = await selectJsonItems(database, { ...query, itemSql: `json_array(${valuesSql})` });
+  return rows.map((values) => {
+    const item = createObject(keys, values);
+    item.countsByStatus = createObject(ATTENDANCE_STATUSES, values, keys.length);
+    return item;
+  });
 }
 
 export async function selectHasCountedRecord(database) {
@@ -49,50 +71,49 @@ export async function selectHasCountedRecord(database) {
 
 /** Returns the `countsByStatus` of `scope`. */
 export function selectStatusCounts(database, scope) {
-  const records = buildCountedRecords(scope);
-  return database.get(`SELECT ${STATUS_COUNTS} ${records.sql}`, records.parameters);
+  const { sql, parameters } = buildCountedRecords(scope);
+  return database.get(`SELECT ${STATUS_COUNTS} ${sql}`, parameters);
 }
 
 /** Selects `id`, `countsByStatus` and `columns` of each member with a record, in name order. */
 export function selectMemberCounts(database, scope, columns) {
   const { sql, parameters } = buildCountedRecordsByMember(scope);
-  return selectJsonItems(database, {
-    itemSql: buildCountsItem('members.id', columns),
-    orderSql: NAME_ORDER,
-    // Grouping by status first spares each record the six comparisons of STATUS_COUNTS.
+  return selectCountItems(database, {
+    columns,
+    sqlByColumn: MEMBER_COLUMN_SQL,
+    // Grouping by status first spares each record one comparison per status.
     fromSql: `(
       SELECT memberId, ${STATUS_SUMS} FROM (
         SELECT memberId, attendance.status, count(*) AS recordCount ${sql}
         GROUP BY memberId, attendance.status
       ) GROUP BY memberId
-    ) AS records ${JOIN_MEMBERS}`,
+    ) ${JOIN_MEMBERS}`,
+    orderSql: NAME_ORDER,
     parameters,
   });
 }
 
 /** Selects `id`, `countsByStatus` and `columns` of each session with a record, in time order. */
 export function selectSessionCounts(database, scope, columns) {
-  const { sql, parameters } = buildCountedRecords(scope);
-  return selectJsonItems(database, {
-    itemSql: buildCountsItem('records.id', columns),
-    orderSql: TIME_ORDER,
-    // Every index of sessions ends in date and id, so this grouping sorts no records.
-    fromSql: `(
-      SELECT sessions.*, ${STATUS_COUNTS} ${sql} GROUP BY sessions.date, sessions.id
-    ) AS records`,
+  const { sql, parameters } = buildCountedRecordsBySession(scope);
+  return selectCountItems(database, {
+    columns,
+    sqlByColumn: SESSION_COLUMN_SQL,
+    fromSql: `(SELECT sessionId, ${STATUS_COUNTS} ${sql} GROUP BY sessionId)
+      CROSS JOIN sessions ON sessions.id = sessionId`,
+    orderSql: 'sessions.date, sessions.startTime, sessions.id',
     parameters,
   });
 }
 
-/** Selects the values of `columns`, as one array per record, in time order and then name order. */
-export function selectRecordValues(database, scope, columns) {
-  const { sql, parameters } = buildCountedRecords(scope);
+/** Selects `id` and `columns` of each member that the filters of `scope` keep, in name order. */
+export function selectScopeMembers(database, scope, columns) {
+  const { sql, parameters } = buildMemberCondition(scope);
+  const entries = ['id', ...columns].map((column) => [column, MEMBER_COLUMN_SQL[column]]);
   return selectJsonItems(database, {
-    itemSql: `json_array(${columns.map((column) => COLUMN_SQL[column]).join(', ')})`,
-    orderSql: `${TIME_ORDER}, ${NAME_ORDER}`,
-    fromSql: `(
-      SELECT sessions.*, memberId, attendance.status AS attendanceStatus, reason ${sql}
-    ) AS records ${JOIN_MEMBERS}`,
+    itemSql: buildJsonObject(Object.fromEntries(entries)),
+    fromSql: `(SELECT *, id AS memberId FROM members) AS members WHERE ${sql}`,
+    orderSql: NAME_ORDER,
     parameters,
   });
 }

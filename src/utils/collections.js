@@ -21,3 +21,16 @@ export function splitIntoChunks(items, chunkSize) {
     items.slice(index * chunkSize, (index + 1) * chunkSize),
   );
 }
+
+/** Returns `computeValue` with its result kept for each key. It must not return undefined. */
+export function memoizeByKey(computeValue) {
+  const valueByKey = new Map();
+  return function getValue(key) {
+    let value = valueByKey.get(key);
+    if (value === undefined) {
+      value = computeValue(key);
+      valueByKey.set(key, value);
+    }
+    return value;
+  };
+}

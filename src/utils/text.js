@@ -1,9 +1,11 @@
 // Letters that Unicode does not decompose into a base letter and an accent.
 const ASCII_BY_LETTER = { æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ð: 'd', ß: 'ss', ı: 'i' };
+const PLAIN_WORDS_PATTERN = /^[A-Za-z\d]+( [A-Za-z\d]+){0,5}$/;
 const SORT_DIGIT_COUNT = 10;
 
 /** Lowercases `text`, drops accents and apostrophes, and reduces hyphens and spacing to a space. */
 export function normalizeSearchText(text) {
+  if (PLAIN_WORDS_PATTERN.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()

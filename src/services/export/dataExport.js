@@ -1,17 +1,11 @@
 import { writeCsv } from '../../csv/csvWriter';
 import { buildMemberTable } from '../../csv/memberTable';
 import { createZipWriter } from '../../csv/zipWriter';
-import {
-  selectExportRows,
-  selectExportSessions,
-  selectRecordsBySession,
-  SMALL_EXPORT_TABLES,
-} from '../../db/exportTables';
+import { selectExportRows, selectExportSessions, SMALL_EXPORT_TABLES } from '../../db/exportTables';
 import { selectFullMembers } from '../../db/fullMembers';
-import { splitIntoChunks } from '../../utils/collections';
 import { shareNewFile } from './fileSharing';
+import { readRecordRowBatches } from './recordRows';
 
-const SESSIONS_PER_BATCH = 100;
 const ATTENDANCE_HEADER = [
   'date',
   'startTime',
@@ -36,38 +30,19 @@ function buildMembersFile(members) {
   return { header: [...header, 'createdAt', 'updatedAt', 'id'], rowBatches: [rowsWithIds] };
 }
 
-// Joining and sorting the names here takes a fraction of the time that it takes in SQL.
-async function* readAttendanceBatches(reader, members, onProgress) {
-  const sessions = await selectExportSessions(reader);
-  const memberIndexById = new Map(members.map(({ id }, index) => [id, index]));
-
-  function buildRows({ id, date, startTime, activityName }, records = []) {
-    records.sort((first, second) => memberIndexById.get(first[0]) - memberIndexById.get(second[0]));
-    return records.map(([memberId, status, reason, markedAt]) => {
-      const { lastName, firstName } = members[memberIndexById.get(memberId)];
-      return [
-        date,
-        startTime,
-        activityName,
-        lastName,
-        firstName,
-        status,
-        reason,
-        markedAt,
-        id,
-        memberId,
-      ];
-    });
-  }
-
-  for (const [index, batch] of splitIntoChunks(sessions, SESSIONS_PER_BATCH).entries()) {
-    await onProgress?.((index * SESSIONS_PER_BATCH) / sessions.length);
-    const recordsBySession = await selectRecordsBySession(
-      reader,
-      batch.map(({ id }) => id),
-    );
-    yield batch.flatMap((session) => buildRows(session, recordsBySession.get(session.id)));
-  }
+function buildAttendanceRow(session, member, record) {
+  return [
+    session.date,
+    session.startTime,
+    session.activityName,
+    member.lastName,
+    member.firstName,
+    record.status,
+    record.reason,
+    record.markedAt,
+    session.id,
+    member.id,
+  ];
 }
 
 async function writeArchive(reader, writeBytes, { language, onProgress }) {
@@ -85,7 +60,12 @@ async function writeArchive(reader, writeBytes, { language, onProgress }) {
   }
   await addCsv('attendance', {
     header: ATTENDANCE_HEADER,
-    rowBatches: readAttendanceBatches(reader, members, onProgress),
+    rowBatches: readRecordRowBatches(reader, {
+      sessions: await selectExportSessions(reader),
+      members,
+      buildRow: buildAttendanceRow,
+      onProgress,
+    }),
   });
   await zipWriter.finishArchive();
   await onProgress?.(1);

@@ -1,6 +1,10 @@
 import { selectHolidaysInRange } from '../../db/holidays';
 import { selectRosterCounts } from '../../db/rosters';
-import { selectSessions } from '../../db/sessions';
+import {
+  selectScheduledSessions,
+  selectSessions,
+  selectStoredDatesBySlot,
+} from '../../db/sessions';
 import { selectTimetableSlots } from '../../db/timetable';
 import { addDays } from '../../utils/dates';
 import { getSessionKey } from '../../utils/sessionKey';
@@ -30,15 +34,19 @@ export async function readGeneratedSessions(executor, range) {
   return generateSessions({ slots, holidays, ...range });
 }
 
+/** Returns `storedSessions` and the sessions of `range` that are not stored, in time order. */
+async function addUnstoredSessions(executor, range, storedSessions) {
+  const storedDatesBySlot = await selectStoredDatesBySlot(executor, range);
+  const unstoredSessions = (await readGeneratedSessions(executor, range)).filter(
+    ({ slotId, date }) => !storedDatesBySlot.get(slotId)?.has(date),
+  );
+  return [...unstoredSessions, ...storedSessions]
+    .map((session) => ({ key: getSessionKey(session), ...session }))
+    .sort(compareSessions);
+}
+
 export async function readSessions(executor, range) {
-  const generatedSessions = await readGeneratedSessions(executor, range);
-  const storedSessions = await selectSessions(executor, range);
-  const sessionsByKey = new Map();
-  for (const session of [...generatedSessions, ...storedSessions]) {
-    const key = getSessionKey(session);
-    sessionsByKey.set(key, { ...session, key });
-  }
-  return [...sessionsByKey.values()].sort(compareSessions);
+  return addUnstoredSessions(executor, range, await selectSessions(executor, range));
 }
 
 export async function addRosterCounts(executor, sessions) {
@@ -64,9 +72,9 @@ export function listSessionSummaries({ database }, range) {
 /** Lists the summaries of sessions that have members and are neither finished nor cancelled. */
 export function listUnfinishedSessions({ database }, range) {
   return database.read(async (reader) => {
-    const sessions = await readSessions(reader, range);
-    const unfinishedSessions = sessions.filter((session) => session.status === 'scheduled');
-    const summaries = await addRosterCounts(reader, unfinishedSessions);
+    const storedSessions = await selectScheduledSessions(reader, range);
+    const sessions = await addUnstoredSessions(reader, range, storedSessions);
+    const summaries = await addRosterCounts(reader, sessions);
     return summaries.filter((summary) => summary.memberCount > 0);
   });
 }

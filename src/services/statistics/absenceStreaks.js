@@ -12,7 +12,7 @@ const RECENT_DAY_COUNT = 21;
 /** Counts a member's consecutive absences, in any class, up to the day before `beforeDate`. */
 export async function getAbsenceStreak({ database }, { memberId, beforeDate }) {
   const scope = { memberIds: [memberId], endDate: beforeDate && addDays(beforeDate, -1) };
-  const [streak] = await selectAbsenceStreaks(database, scope);
+  const [streak] = await selectAbsenceStreaks(database, scope, 1);
   return streak?.absenceCount ?? 0;
 }
 
@@ -25,11 +25,11 @@ async function readStreaks(reader, scope) {
   if (lastDate === null) return new Map();
   const recentScope = { ...scope, startDate: addDays(lastDate, 1 - RECENT_DAY_COUNT) };
   const memberIds = await selectNonAttendingMemberIds(reader, { scope, recentScope });
-  const recentStreaks = await selectAbsenceStreaks(reader, recentScope);
-  const longStreaks = await selectAbsenceStreaks(reader, { ...scope, startDate: null, memberIds });
+  const historyScope = { ...scope, startDate: null, memberIds };
+  const recentStreaks = await selectAbsenceStreaks(reader, recentScope, MIN_ABSENCE_STREAK);
+  const longStreaks = await selectAbsenceStreaks(reader, historyScope, MIN_ABSENCE_STREAK);
   return new Map(
     [...recentStreaks, ...longStreaks]
-      .filter((streak) => streak.absenceCount >= MIN_ABSENCE_STREAK)
       .filter((streak) => !scope.startDate || streak.lastDate >= scope.startDate)
       .map(({ memberId, absenceCount, firstDate }) => [memberId, { absenceCount, firstDate }]),
   );

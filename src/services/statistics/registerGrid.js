@@ -1,6 +1,7 @@
+import { selectRecordsBySession } from '../../db/attendance';
 import { selectFilterOptions } from '../../db/filterOptions';
 import { selectRegisterMembers } from '../../db/registerGrid';
-import { selectMemberCounts, selectRecordValues, selectSessionCounts } from '../../db/statistics';
+import { selectMemberCounts, selectSessionCounts } from '../../db/statistics';
 import { sumStatusCounts } from '../../utils/statusCounts';
 import { createClassNotFoundError } from '../classes/classes';
 import { getElapsedRange } from './statistics';
@@ -12,7 +13,7 @@ function attachCounts(items, counts) {
   return items.map((item) => ({ ...item, countsByStatus: countsById.get(item.id) ?? {} }));
 }
 
-async function readMemberRows(reader, scope) {
+async function readMemberRows(reader, scope, countedSessions) {
   const counts = await selectMemberCounts(reader, scope, []);
   const members = await selectRegisterMembers(reader, {
     slotId: scope.slotId,
@@ -20,9 +21,12 @@ async function readMemberRows(reader, scope) {
     memberIds: counts.map(({ id }) => id),
   });
   const rowsById = new Map(members.map((member) => [member.id, { ...member, statusByDate: {} }]));
-  const records = await selectRecordValues(reader, scope, ['memberId', 'date', 'status']);
-  for (const [memberId, date, status] of records) {
-    rowsById.get(memberId).statusByDate[date] = status;
+  const sessionIds = countedSessions.map(({ id }) => id);
+  const recordsBySession = await selectRecordsBySession(reader, sessionIds);
+  for (const { id, date } of countedSessions) {
+    for (const { memberId, status } of recordsBySession.get(id)) {
+      rowsById.get(memberId).statusByDate[date] = status;
+    }
   }
   return attachCounts([...rowsById.values()], counts);
 }
@@ -37,11 +41,11 @@ export async function getRegisterGrid(context, { slotId, startDate, endDate }) {
   return context.database.read(async (reader) => {
     const slot = (await selectFilterOptions(reader)).slotId.find(({ id }) => id === slotId);
     if (!slot) throw createClassNotFoundError(slotId);
-    const sessionCounts = await selectSessionCounts(reader, scope, []);
+    const sessionCounts = await selectSessionCounts(reader, scope, ['date']);
     return {
       slot,
       sessions: attachCounts(sessions, sessionCounts),
-      members: await readMemberRows(reader, scope),
+      members: await readMemberRows(reader, scope, sessionCounts),
       countsByStatus: sumStatusCounts(sessionCounts),
     };
   });

@@ -1,10 +1,9 @@
 import { ATTENDANCE_STATUSES } from '../../config/attendance';
-import { selectMemberCounts, selectRecordValues, selectSessionCounts } from '../../db/statistics';
+import { MEMBER_COLUMNS, SESSION_COLUMNS } from '../../config/reports';
+import { selectMemberCounts, selectScopeMembers, selectSessionCounts } from '../../db/statistics';
 import { calculateAttendanceRate } from '../../utils/attendanceRate';
-import { splitIntoChunks } from '../../utils/collections';
 import { countRecords, sumStatusCounts } from '../../utils/statusCounts';
-
-const SESSIONS_PER_BATCH = 50;
+import { readRecordRowBatches } from '../export/recordRows';
 
 // The columns that derive from a row's `countsByStatus`. SQL supplies the others.
 const COUNT_GETTERS = {
@@ -14,10 +13,10 @@ const COUNT_GETTERS = {
   rate: (counts) => calculateAttendanceRate(counts).percentage,
 };
 
-async function readSummaryRows(database, { rowType, scope, columns }) {
+async function readSummaryRows(reader, { rowType, scope, columns }) {
   const selectCounts = rowType === 'member' ? selectMemberCounts : selectSessionCounts;
   const storedColumns = columns.filter((column) => !COUNT_GETTERS[column]);
-  const rows = (await selectCounts(database, scope, storedColumns)).map((item) =>
+  const rows = (await selectCounts(reader, scope, storedColumns)).map((item) =>
     columns.map((column) =>
       COUNT_GETTERS[column] ? COUNT_GETTERS[column](item.countsByStatus) : item[column],
     ),
@@ -25,33 +24,33 @@ async function readSummaryRows(database, { rowType, scope, columns }) {
   return { rowCount: rows.length, rowBatches: [rows] };
 }
 
-async function readRecordRows(database, { scope, columns }, { t }) {
-  const sessions = await selectSessionCounts(database, scope, []);
-  const { memberId, categoryId, groupId } = scope;
-  const statusIndex = columns.indexOf('status');
-  const statusLabels = t('common.status');
+/** Returns the function from `(session, member, record)` to the value of `column`. */
+function createValueGetter(column, statusLabels) {
+  if (SESSION_COLUMNS.includes(column)) return (session) => session[column];
+  if (MEMBER_COLUMNS.includes(column)) return (_session, member) => member[column];
+  if (column === 'status') return (_session, _member, record) => statusLabels[record.status];
+  return (_session, _member, record) => record[column];
+}
 
-  async function* generateBatches() {
-    for (const batch of splitIntoChunks(sessions, SESSIONS_PER_BATCH)) {
-      const sessionIds = batch.map(({ id }) => id);
-      const batchScope = { sessionIds, memberId, categoryId, groupId };
-      const rows = await selectRecordValues(database, batchScope, columns);
-      if (statusIndex >= 0) {
-        for (const row of rows) row[statusIndex] = statusLabels[row[statusIndex]];
-      }
-      yield rows;
-    }
-  }
-
-  return { rowCount: countRecords(sumStatusCounts(sessions)), rowBatches: generateBatches() };
+async function readRecordRows(reader, { scope, columns, onProgress }, { t }) {
+  const pickColumns = (names) => columns.filter((column) => names.includes(column));
+  const sessions = await selectSessionCounts(reader, scope, pickColumns(SESSION_COLUMNS));
+  const members = await selectScopeMembers(reader, scope, pickColumns(MEMBER_COLUMNS));
+  const getters = columns.map((column) => createValueGetter(column, t('common.status')));
+  const buildRow = (session, member, record) =>
+    getters.map((getValue) => getValue(session, member, record));
+  return {
+    rowCount: countRecords(sumStatusCounts(sessions)),
+    rowBatches: readRecordRowBatches(reader, { sessions, members, buildRow, onProgress }),
+  };
 }
 
 /**
- * Returns the `rowCount` of `query`, which is `{ rowType, columns, scope }`, and its `rowBatches`
- * for a `for await` loop. Records are read one batch at a time.
+ * Returns the `rowCount` of `query`, which is `{ rowType, columns, scope, onProgress }`, and its
+ * `rowBatches` for a `for await` loop. Records are read one batch at a time, through `reader`.
  */
-export function readReportRows(database, query, translator) {
+export function readReportRows(reader, query, translator) {
   return query.rowType === 'record'
-    ? readRecordRows(database, query, translator)
-    : readSummaryRows(database, query);
+    ? readRecordRows(reader, query, translator)
+    : readSummaryRows(reader, query);
 }

@@ -1,9 +1,10 @@
+import { writeCsv } from '../../csv/csvWriter';
 import { describeFilters, formatFileName } from '../../i18n/reportLabels';
 import { createTranslator } from '../../i18n/translator';
 import { AppError } from '../../utils/AppError';
 import { resolveFilters } from '../../utils/periods';
 import { getToday } from '../clock';
-import { shareCsv } from '../export/fileSharing';
+import { CSV_MIME_TYPE, shareNewFile } from '../export/fileSharing';
 import { readReportRows } from './reportRows';
 import { reportSchema } from '../schemas/report';
 import { listFilterOptions } from './statistics';
@@ -12,50 +13,58 @@ import { listFilterOptions } from './statistics';
 
 const PREVIEW_ROW_COUNT = 5;
 
-async function readReport(context, report, translator) {
+function parseReport(context, report) {
   const { rowType, columns, filters } = reportSchema.parse(report);
-  const scope = resolveFilters(filters, getToday(context));
+  return { rowType, columns, scope: resolveFilters(filters, getToday(context)) };
+}
+
+async function readReport(reader, query, translator) {
   return {
-    scope,
-    header: columns.map((column) => translator.t(`stats.columns.${column}`)),
-    ...(await readReportRows(context.database, { rowType, columns, scope }, translator)),
+    header: query.columns.map((column) => translator.t(`stats.columns.${column}`)),
+    ...(await readReportRows(reader, query, translator)),
   };
 }
 
 /** Returns the `header`, the first `rows` and the `rowCount` of the file that `report` exports. */
-export async function previewReport(context, { report, language }) {
+export function previewReport(context, { report, language }) {
   const translator = createTranslator(language);
-  const { header, rowCount, rowBatches } = await readReport(context, report, translator);
-  const rows = [];
-  for await (const batch of rowBatches) {
-    rows.push(...batch.slice(0, PREVIEW_ROW_COUNT - rows.length));
-    if (rows.length === PREVIEW_ROW_COUNT) break;
-  }
-  return { header, rows, rowCount };
+  return context.database.read(async (reader) => {
+    const query = parseReport(context, report);
+    const { header, rowCount, rowBatches } = await readReport(reader, query, translator);
+    const rows = [];
+    for await (const batch of rowBatches) {
+      rows.push(...batch.slice(0, PREVIEW_ROW_COUNT - rows.length));
+      if (rows.length === PREVIEW_ROW_COUNT) break;
+    }
+    return { header, rows, rowCount };
+  });
 }
 
-async function* trackProgress({ rowBatches, rowCount }, onProgress) {
-  let writtenRowCount = 0;
-  for await (const rows of rowBatches) {
-    yield rows;
-    writtenRowCount += rows.length;
-    await onProgress?.(writtenRowCount / rowCount);
-  }
-}
-
-/** Shares `report` as a CSV file named after its period and filters. */
-export async function exportReport(context, { report, language, onProgress }) {
-  const translator = createTranslator(language);
-  const { scope, header, ...table } = await readReport(context, report, translator);
-  if (table.rowCount === 0) {
-    throw new AppError('stats.errors.emptyReport', 'report.filters select no attendance record');
-  }
+async function buildFileName(context, { rowType, scope }, translator) {
   const options = await listFilterOptions(context, { memberIds: [scope.memberId] });
   const baseName = formatFileName(translator, {
-    title: translator.t(`stats.report.fileTitles.${report.rowType}`),
+    title: translator.t(`stats.report.fileTitles.${rowType}`),
     scope,
     labels: describeFilters(translator, scope, options).map(({ label }) => label),
   });
-  const rowBatches = trackProgress(table, onProgress);
-  await shareCsv(context, { fileName: `${baseName}.csv`, language, header, rowBatches });
+  return `${baseName}.csv`;
+}
+
+/** Shares `report` as a CSV file named after its period and filters. No write comes between rows. */
+export async function exportReport(context, { report, language, onProgress }) {
+  const translator = createTranslator(language);
+  const query = { ...parseReport(context, report), onProgress };
+
+  async function writeReport(reader, writeBytes) {
+    const { header, rowCount, rowBatches } = await readReport(reader, query, translator);
+    if (rowCount === 0) {
+      throw new AppError('stats.errors.emptyReport', 'report.filters select no attendance record');
+    }
+    await writeCsv({ language, header, rowBatches }, writeBytes);
+  }
+
+  const fileName = await buildFileName(context, query, translator);
+  await shareNewFile(context, { fileName, mimeType: CSV_MIME_TYPE }, (writeBytes) =>
+    context.database.read((reader) => writeReport(reader, writeBytes)),
+  );
 }

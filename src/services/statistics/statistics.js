@@ -47,12 +47,13 @@ function groupSessionsByClass(sessions, options) {
     });
 }
 
-/** Returns the `rollCount` of `scope`, its `trend` over time and its `classes`. */
+/** Returns the `rollCount` and `countsByStatus` of `scope`, its `trend` over time and its `classes`. */
 export function getAttendanceBreakdown({ database }, scope) {
   return database.read(async (reader) => {
     const sessions = await selectSessionCounts(reader, scope, ['slotId', 'activityId', 'date']);
     return {
       rollCount: sessions.length,
+      countsByStatus: sumStatusCounts(sessions),
       trend: buildTrend(sessions),
       classes: groupSessionsByClass(sessions, await selectFilterOptions(reader)),
     };

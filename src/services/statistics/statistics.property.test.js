@@ -4,8 +4,9 @@ import { createTestContext, generateNames, seedClass } from '../../../tests/supp
 import { ATTENDANCE_STATUSES } from '../../config/attendance';
 import { MIN_ABSENCE_STREAK } from '../../config/reports';
 import { insertRows, updateRow } from '../../db/rows';
-import { selectRecordValues } from '../../db/statistics';
+import { selectScopeMembers, selectSessionCounts } from '../../db/statistics';
 import { addDays } from '../../utils/dates';
+import { readRecordRowBatches } from '../export/recordRows';
 import { getAbsenceStreak, listAbsenceStreaks } from './absenceStreaks';
 import { getAttendanceBreakdown, getAttendanceReport } from './statistics';
 
@@ -159,7 +160,13 @@ test('the exported records are those that a plain filter keeps', () =>
       .filter((record) => isCounted(record, scope))
       .map(({ session, memberId, status }) => [session.date, memberId, status]);
 
-    const rows = await selectRecordValues(context.database, scope, ['date', 'memberId', 'status']);
+    const rowBatches = readRecordRowBatches(context.database, {
+      sessions: await selectSessionCounts(context.database, scope, ['date']),
+      members: await selectScopeMembers(context.database, scope, []),
+      buildRow: (session, member, record) => [session.date, member.id, record.status],
+    });
+    const rows = [];
+    for await (const batch of rowBatches) rows.push(...batch);
 
     expect(rows).toEqual(expectedRows);
   }));

@@ -1,0 +1,9 @@
+import { splitIntoChunks } from './collections';
+
+/** Yields `items` in chunks, and awaits `onProgress` with the fraction done before each one. */
+export async function* iterateChunks(items, chunkSize, onProgress) {
+  for (const [index, chunk] of splitIntoChunks(items, chunkSize).entries()) {
+    await onProgress?.((index * chunkSize) / items.length);
+    yield chunk;
+  }
+}
