@@ -24,7 +24,10 @@ async function printRoster() {
   const { filePath, dateOrder } = parseArguments();
   const sheets = await readFileSheets(readFileSync(filePath));
   const today = toDateString(new Date());
-  const { tableError, dateQuestion, entries, errors } = parseRoster(sheets, { today, dateOrder });
+  const { tableError, dateQuestion, entries, errors } = await parseRoster(sheets, {
+    today,
+    dateOrder,
+  });
   if (tableError) throw tableError;
 
   if (dateQuestion && !dateOrder) {

@@ -1,4 +1,4 @@
-import { insertMembers } from '../../src/db/members';
+import { upsertMembers } from '../../src/db/members';
 import { insertRows } from '../../src/db/rows';
 import { updateSettings } from '../../src/db/settings';
 import { getTimestamp, getToday } from '../../src/services/clock';
@@ -46,7 +46,7 @@ async function seedMembers({ transaction, random, createId, today, timestamp }, 
   });
   await insertRows(transaction, 'categories', categories);
   await insertRows(transaction, 'groups', groups);
-  await insertMembers(transaction, members);
+  await upsertMembers(transaction, members);
   return members;
 }
 

@@ -1,5 +1,5 @@
 import { runWithoutIndexes } from '../../src/db/backup';
-import { insertMembers } from '../../src/db/members';
+import { upsertMembers } from '../../src/db/members';
 import { insertRows } from '../../src/db/rows';
 import { updateSettings } from '../../src/db/settings';
 import { getTimestamp, getToday } from '../../src/services/clock';
@@ -67,7 +67,7 @@ async function seedMemberRecords({ transaction, random, createId, today }, membe
         endDate: addDays(startDate, 21),
       };
     });
-  await insertMembers(transaction, members);
+  await upsertMembers(transaction, members);
   await insertRows(transaction, 'emergencyContacts', contacts);
   await insertRows(transaction, 'exemptions', exemptions);
 }

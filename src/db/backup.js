@@ -1,4 +1,4 @@
-import { JSON_LIST } from './rows';
+import { JSON_LIST, WITH_JSON_ROWS } from './rows';
 
 // Copies tables to and from batches: JSON arrays of rows, which SQLite itself builds and parses.
 // Every table and column name here is read from the database's own schema, never from a backup.
@@ -108,7 +108,7 @@ export async function runWithoutIndexes(database, task) {
 export async function insertRowBatch(database, { name, columns }, json) {
   const { changes } = await database.run(
     `INSERT INTO "${name}" (${joinColumns(columns)})
-     SELECT ${columns.map(buildDecodedValue).join(', ')} FROM json_each(?)`,
+     ${WITH_JSON_ROWS} SELECT ${columns.map(buildDecodedValue).join(', ')} FROM jsonRows`,
     [json],
   );
   return changes;

@@ -11,17 +11,11 @@ function toGroupLinks({ id, groupIds }) {
 }
 
 function toMemberRow({ groupIds, ...member }) {
-  return { ...member, ...deriveSearchColumns(member) };
+  return Object.assign(member, deriveSearchColumns(member));
 }
 
-/** Inserts `members`, each with its `groupIds`. */
-export async function insertMembers(database, members) {
-  await insertRows(database, 'members', members.map(toMemberRow));
-  await insertMemberGroups(database, members.flatMap(toGroupLinks));
-}
-
-/** Updates `members`, each with every required column, and adds them to their `groupIds`. */
-export async function updateMembers(database, members) {
+/** Inserts `members`, or updates those whose id exists, and adds them to their `groupIds`. */
+export async function upsertMembers(database, members) {
   if (members.length === 0) return;
   const rows = members.map(toMemberRow);
   const assignments = Object.keys(rows[0])

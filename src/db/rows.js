@@ -3,6 +3,10 @@
 /** A list for `IN`, bound as one JSON array so that its length has no limit. */
 export const JSON_LIST = '(SELECT value FROM json_each(?))';
 
+/** Defines `jsonRows`, whose `value` is each row of a bound JSON array, parsed once for all columns. */
+export const WITH_JSON_ROWS =
+  'WITH jsonRows AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))';
+
 function quoteIdentifier(name) {
   if (!/^[A-Za-z]+$/.test(name))
     throw new TypeError(`identifier must be letters, received ${name}`);
@@ -15,8 +19,9 @@ export async function insertRows(database, table, rows, conflictClause = '') {
   const columns = Object.keys(rows[0]);
   await database.run(
     `INSERT INTO ${quoteIdentifier(table)} (${columns.map(quoteIdentifier).join(', ')})
+     ${WITH_JSON_ROWS}
      SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')}
-     FROM json_each(?) WHERE true ${conflictClause}`,
+     FROM jsonRows WHERE true ${conflictClause}`,
     [JSON.stringify(rows.map((row) => columns.map((column) => row[column])))],
   );
 }

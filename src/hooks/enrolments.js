@@ -14,14 +14,13 @@ import { useConfirmation } from './feedback';
 import { useServiceMutation, useServiceQuery } from './services';
 import { useTranslation } from './translation';
 
-const isOverCapacityError = (error) => error?.code === OVER_CAPACITY_ERROR;
+export const isOverCapacityError = (error) => error?.code === OVER_CAPACITY_ERROR;
 
-/** A mutation for a `service` that enrols. Over capacity it asks the leader, then runs again. */
-export function useEnrolmentMutation(service) {
+/** Wraps the mutation `runService`, which enrols. Over capacity it asks the leader, then runs again. */
+export function useCapacityConfirmation(runService) {
   const { t } = useTranslation();
   const confirm = useConfirmation();
   const formatClassName = useClassNameFormatter();
-  const runService = useServiceMutation(service, { isErrorHandled: isOverCapacityError });
 
   function describeOverCapacity(slot) {
     const { enrolledCount, capacity } = slot;
@@ -44,6 +43,11 @@ export function useEnrolmentMutation(service) {
     });
     return isConfirmed ? runService({ ...input, isOverCapacityConfirmed: true }) : result;
   };
+}
+
+function useEnrolmentMutation(service) {
+  const runService = useServiceMutation(service, { isErrorHandled: isOverCapacityError });
+  return useCapacityConfirmation(runService);
 }
 
 export function useEnrolmentTargets(slotId) {

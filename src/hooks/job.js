@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useEffect, useId, useRef, useState } from 'react';
 import { AppError } from '../utils/AppError';
 import { useServiceMutation } from './services';
 
@@ -10,9 +11,29 @@ function yieldToEventLoop() {
 }
 
 /**
- * Runs a long `service` as a mutation, with `onProgress` added to its input. The service awaits
- * `onProgress(fraction)`, which lets the screen paint and throws, synchronously, once the job is
- * cancelled. Unmounting cancels the job. A cancelled job fails without a toast.
+ * Returns the `onProgress(fraction)` that a long service awaits. It lets the screen paint, and
+ * throws, synchronously, once `isCancelled()`.
+ */
+function createProgressHandler(setFraction, isCancelled) {
+  let nextPaintAtMs = Date.now() + PAINT_INTERVAL_MS;
+
+  async function paintProgress(fraction) {
+    nextPaintAtMs = Infinity;
+    setFraction(fraction);
+    await yieldToEventLoop();
+    // Counted from the end of the paint, so that a slow one cannot starve the job.
+    nextPaintAtMs = Date.now() + PAINT_INTERVAL_MS;
+  }
+
+  return function onProgress(fraction) {
+    if (isCancelled()) throw new AppError(JOB_CANCELLED_ERROR, 'the job was cancelled');
+    return Date.now() >= nextPaintAtMs ? paintProgress(fraction) : undefined;
+  };
+}
+
+/**
+ * Runs a long `service` as a mutation, with `onProgress` added to its input. Unmounting cancels the
+ * job. A cancelled job fails without a toast.
  */
 export function useJob(service, { isErrorHandled, ...options } = {}) {
   const [fraction, setFraction] = useState(null);
@@ -29,27 +50,34 @@ export function useJob(service, { isErrorHandled, ...options } = {}) {
   useEffect(() => cancelJob, []);
 
   async function runJob(input) {
-    let nextPaintAtMs = Date.now() + PAINT_INTERVAL_MS;
-
-    async function paintProgress(nextFraction) {
-      nextPaintAtMs = Infinity;
-      setFraction(nextFraction);
-      await yieldToEventLoop();
-      // Counted from the end of the paint, so that a slow one cannot starve the job.
-      nextPaintAtMs = Date.now() + PAINT_INTERVAL_MS;
-    }
-
-    function onProgress(nextFraction) {
-      if (isCancelledRef.current) throw new AppError(JOB_CANCELLED_ERROR, 'the job was cancelled');
-      return Date.now() >= nextPaintAtMs ? paintProgress(nextFraction) : undefined;
-    }
-
     isCancelledRef.current = false;
     setFraction(0);
+    const onProgress = createProgressHandler(setFraction, () => isCancelledRef.current);
     const result = await mutate({ ...input, onProgress });
     setFraction(null);
     return result;
   }
 
   return { runJob, cancelJob, fraction, isRunning: fraction !== null };
+}
+
+/**
+ * Runs the long, pure `compute({ ...input, onProgress })` at each change of `input`. Returns its
+ * `query`, which keeps the previous result meanwhile, and its `fraction`, null unless it is slow.
+ */
+export function useComputationJob(compute, input) {
+  const callerId = useId();
+  const [fraction, setFraction] = useState(null);
+  const query = useQuery({
+    queryKey: ['computation', callerId, input],
+    queryFn({ signal }) {
+      setFraction(null);
+      const onProgress = createProgressHandler(setFraction, () => signal.aborted);
+      return compute({ ...input, onProgress });
+    },
+    staleTime: 'static',
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
+  });
+  return { query, fraction: query.isFetching ? fraction : null };
 }

@@ -5,7 +5,8 @@ import { planImport } from '../services/rosterImport/rosterPlanning';
 import { pickRosterSource, readPastedSource } from '../services/rosterImport/rosterSource';
 import { toggleItem } from '../utils/collections';
 import { useToday } from './clock';
-import { useEnrolmentMutation } from './enrolments';
+import { isOverCapacityError, useCapacityConfirmation } from './enrolments';
+import { useComputationJob, useJob } from './job';
 import { useServiceMutation, useServiceQuery } from './services';
 
 // Reading a source writes nothing, and its screen shows a failure in place.
@@ -23,21 +24,26 @@ export function useImportBaseline() {
   return useServiceQuery('importBaseline', getImportBaseline);
 }
 
-/** Holds the leader's choices about `sheets`, with the `roster` and the `plan` that they lead to. */
-export function useImportDraft({ sheets, baseline, initialSlotId }) {
+/** Parses `sheets` with the leader's `choices`. Returns them beside the result of useComputationJob. */
+export function useRosterParsing(sheets) {
   const today = useToday();
-  const runImport = useEnrolmentMutation(importRoster);
   const [choices, setChoices] = useState({});
+  const job = useComputationJob((input) => parseRoster(sheets, input), { ...choices, today });
+  return { ...job, choices, setChoices };
+}
+
+/** Holds the leader's choices about a finished `parsing`, with its `roster` and their `plan`. */
+export function useImportDraft({ parsing, baseline, initialSlotId }) {
+  const { choices, setChoices } = parsing;
+  const { data: roster, isPlaceholderData: isParsing } = parsing.query;
+  const importJob = useJob(importRoster, { isErrorHandled: isOverCapacityError });
+  const runImport = useCapacityConfirmation(importJob.runJob);
   const [linesAddedAsNew, setLinesAddedAsNew] = useState([]);
   const [shouldRestore, setShouldRestore] = useState(false);
   const [slotId, setSlotId] = useState(
     baseline.classes.find((slot) => slot.id === initialSlotId)?.id ?? null,
   );
 
-  const roster = useMemo(
-    () => parseRoster(sheets, { ...choices, today }),
-    [sheets, choices, today],
-  );
   const { entries } = roster;
   const plan = useMemo(
     () => planImport({ ...baseline, entries, linesAddedAsNew, shouldRestore }),
@@ -47,7 +53,9 @@ export function useImportDraft({ sheets, baseline, initialSlotId }) {
 
   return {
     roster,
+    isParsing,
     plan,
+    importJob,
     linesAddedAsNew,
     shouldRestore,
     slotId,
@@ -55,7 +63,7 @@ export function useImportDraft({ sheets, baseline, initialSlotId }) {
     setSlotId,
     updateChoices,
     selectSheet(sheetIndex) {
-      if (sheetIndex === roster.sheetIndex) return;
+      if (sheetIndex === (choices.sheetIndex ?? roster.sheetIndex)) return;
       setChoices({ sheetIndex });
       setLinesAddedAsNew([]);
     },

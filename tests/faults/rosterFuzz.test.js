@@ -48,8 +48,11 @@ async function expectImportOrRefusal(context, bytes, choices) {
   const sheets = await readSheetsUnlessRefused(bytes);
   if (!sheets) return;
 
-  // The preview calls this while it renders, so it must not throw even an AppError.
-  const { table, tableError, entries, errors } = parseRoster(sheets, { today: TODAY, ...choices });
+  // The preview shows the table beside its error, so this must not throw even an AppError.
+  const { table, tableError, entries, errors } = await parseRoster(sheets, {
+    today: TODAY,
+    ...choices,
+  });
   if (tableError) {
     expect(ERROR_CODES).toContain(tableError.code);
     return;

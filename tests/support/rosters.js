@@ -11,8 +11,8 @@ export function readRosterFixture(fileName) {
 }
 
 /** Parses the text made of `lines`. The result also lists the `members` of its entries. */
-export function parseLines(lines, choices) {
-  const roster = parseRoster(readTextSheets(lines.join('\n')), { today: TODAY, ...choices });
+export async function parseLines(lines, choices) {
+  const roster = await parseRoster(readTextSheets(lines.join('\n')), { today: TODAY, ...choices });
   return { ...roster, members: roster.entries.map(({ member }) => member) };
 }
 
@@ -22,8 +22,8 @@ export function parseColumn(heading, values, choices) {
   return parseLines([`First name\tLast name\t${heading}`, ...rows], choices);
 }
 
-export function importLines(context, lines, options) {
-  return importRoster(context, { entries: parseLines(lines).entries, ...options });
+export async function importLines(context, lines, options) {
+  return importRoster(context, { entries: (await parseLines(lines)).entries, ...options });
 }
 
 export function createZip(textByName) {

@@ -1,5 +1,6 @@
 import { useTranslation } from '../../hooks/translation';
 import { Button } from '../ui/Button';
+import { JobProgress } from '../ui/JobProgress';
 
 /** Returns the `key` of the button's label, with the `count` of members if it can be pressed. */
 function describeAction({ roster, plan, slotId }) {
@@ -15,6 +16,7 @@ function describeAction({ roster, plan, slotId }) {
 export function ImportButton({ draft, onImported }) {
   const { t } = useTranslation();
   const { key, count } = describeAction(draft);
+  const { fraction, cancelJob } = draft.importJob;
 
   async function confirmImport() {
     const result = await draft.confirmImport();
@@ -22,10 +24,15 @@ export function ImportButton({ draft, onImported }) {
       onImported({ ...result.data, errors: draft.roster.errors, slotId: draft.slotId });
   }
 
+  if (fraction > 0) {
+    return (
+      <JobProgress label={t('rosterImport.importing')} fraction={fraction} onCancel={cancelJob} />
+    );
+  }
   return (
     <Button
       label={t(`rosterImport.actions.${key}`, { count })}
-      isDisabled={!count}
+      isDisabled={!count || draft.isParsing}
       onPress={confirmImport}
     />
   );

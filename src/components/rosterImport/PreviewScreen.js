@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { useImportBaseline, useImportDraft } from '../../hooks/rosterImport';
+import { useImportBaseline, useImportDraft, useRosterParsing } from '../../hooks/rosterImport';
 import { useTranslation } from '../../hooks/translation';
 import { MAX_WIDTHS } from '../../theme/metrics';
 import { joinDetails } from '../../utils/text';
 import { Header } from '../ui/Header';
-import { QueryScreen } from '../ui/QueryState';
+import { JobProgress } from '../ui/JobProgress';
+import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
 import { createColumnSection } from './columnSection';
 import { CountTiles } from './CountTiles';
@@ -17,9 +18,10 @@ import { RegisterOptions } from './RegisterOptions';
 import { SectionedList } from './SectionedList';
 import { SourceErrorNotice } from './SourceErrorNotice';
 
-function Preview({ source: { fileName, sheets }, baseline, initialSlotId, onImported, onBack }) {
+/** `progress` replaces the Import button while a changed choice is being applied. */
+function Preview({ source: { fileName, sheets }, progress, onImported, onBack, ...draftInput }) {
   const { t } = useTranslation();
-  const draft = useImportDraft({ sheets, baseline, initialSlotId });
+  const draft = useImportDraft(draftInput);
   const [selectedColumn, setSelectedColumn] = useState(null);
   const { roster, plan } = draft;
   const skippedCount = plan.skippedRows.length;
@@ -40,7 +42,7 @@ function Preview({ source: { fileName, sheets }, baseline, initialSlotId, onImpo
   return (
     <Screen
       header={<Header title={t('rosterImport.title')} subtitle={subtitle} onClose={onBack} />}
-      footer={<ImportButton draft={draft} onImported={onImported} />}
+      footer={progress || <ImportButton draft={draft} onImported={onImported} />}
       isScrollable={false}
       maxWidth={MAX_WIDTHS.form}
     >
@@ -74,10 +76,29 @@ function Preview({ source: { fileName, sheets }, baseline, initialSlotId, onImpo
 }
 
 export function PreviewScreen(props) {
+  const { source, onBack } = props;
   const { t } = useTranslation();
+  const baselineQuery = useImportBaseline();
+  const parsing = useRosterParsing(source.sheets);
+  const progress = parsing.fraction > 0 && (
+    <JobProgress label={t('rosterImport.reading')} fraction={parsing.fraction} onCancel={onBack} />
+  );
+  const pendingQuery = [parsing.query, baselineQuery].find((query) => !query.data);
+
+  if (!pendingQuery) {
+    return (
+      <Preview parsing={parsing} baseline={baselineQuery.data} progress={progress} {...props} />
+    );
+  }
   return (
-    <QueryScreen query={useImportBaseline()} title={t('rosterImport.title')}>
-      {(baseline) => <Preview baseline={baseline} {...props} />}
-    </QueryScreen>
+    <Screen
+      header={
+        <Header title={t('rosterImport.title')} subtitle={source.fileName} onClose={onBack} />
+      }
+      footer={progress}
+      maxWidth={MAX_WIDTHS.form}
+    >
+      <QueryState query={pendingQuery} />
+    </Screen>
   );
 }

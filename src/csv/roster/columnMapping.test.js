@@ -121,15 +121,15 @@ test.each([
     'Inès Aubert,Inès,2015-06-24',
     {},
   ],
-])('maps the columns of %s', (_system, header, row, expectedFields) => {
-  expect(parseLines([header, row])).toMatchObject({
+])('maps the columns of %s', async (_system, header, row, expectedFields) => {
+  expect(await parseLines([header, row])).toMatchObject({
     members: [{ ...CHILD, ...expectedFields }],
     errors: [],
   });
 });
 
-test("does not take a payer's name for the member's", () => {
-  expect(parseLines(['Nom payeur;Prénom payeur', 'Roux;Anne']).tableError.code).toBe(
+test("does not take a payer's name for the member's", async () => {
+  expect((await parseLines(['Nom payeur;Prénom payeur', 'Roux;Anne'])).tableError.code).toBe(
     'rosterImport.errors.noNameColumn',
   );
 });
@@ -139,16 +139,16 @@ test.each([
   ['Naissance', '2015', null],
   ['Adhérent', 'Oui', null],
   ['Contact', '06 39 98 00 01', 'phone'],
-])('maps %j above %j to %s', (heading, value, expectedField) => {
-  const { table } = parseLines([`Nom;${heading}`, `ROUX Léa;${value}`]);
+])('maps %j above %j to %s', async (heading, value, expectedField) => {
+  const { table } = await parseLines([`Nom;${heading}`, `ROUX Léa;${value}`]);
 
   expect(table.columns.map((column) => column.field)).toEqual(['fullName', expectedField]);
 });
 
-test('uses the chosen fields', () => {
+test('uses the chosen fields', async () => {
   const fieldByColumnIndex = { 0: 'lastName', 1: 'firstName', 2: null };
 
   expect(
-    parseLines(['First,Last,Email', 'Aubert,Inès,nope'], { fieldByColumnIndex }).members,
+    (await parseLines(['First,Last,Email', 'Aubert,Inès,nope'], { fieldByColumnIndex })).members,
   ).toMatchObject([{ firstName: 'Inès', lastName: 'Aubert', email: null }]);
 });

@@ -1,7 +1,7 @@
 import { parseLines } from '../../../tests/support/rosters';
 
-function readNames(lines, choices) {
-  return parseLines(lines, choices).members.map(
+async function readNames(lines, choices) {
+  return (await parseLines(lines, choices)).members.map(
     (member) => `${member.firstName}|${member.lastName}`,
   );
 }
@@ -22,31 +22,35 @@ test.each([
   ['Prénom Nom', 'YOUENN LE GALL', 'YOUENN|LE GALL'],
   ['Nom', 'Léa Martin', 'Léa|Martin'],
   ['Name', 'Martin Léa', 'Léa|Martin'],
-])('splits, under %j, %j', (heading, name, expectedName) => {
-  expect(readNames([heading, name])).toEqual([expectedName]);
+])('splits, under %j, %j', async (heading, name, expectedName) => {
+  expect(await readNames([heading, name])).toEqual([expectedName]);
 });
 
-test('reads short capitals as initials in a column without upper-case surnames', () => {
-  expect(readNames(['Name', 'AJ Smith', 'Ava Brooks'])[0]).toBe('AJ|Smith');
+test('reads short capitals as initials in a column without upper-case surnames', async () => {
+  expect((await readNames(['Name', 'AJ Smith', 'Ava Brooks']))[0]).toBe('AJ|Smith');
 });
 
-test('gives an unmarked name the order of the marked ones', () => {
-  expect(readNames(['Name', 'LY Anh', 'ROUX Adam', 'Thomas Robin'])[2]).toBe('Robin|Thomas');
+test('gives an unmarked name the order of the marked ones', async () => {
+  expect((await readNames(['Name', 'LY Anh', 'ROUX Adam', 'Thomas Robin']))[2]).toBe(
+    'Robin|Thomas',
+  );
 });
 
-test('uses the chosen order', () => {
-  expect(readNames(['Name', 'Thomas Robin'], { nameOrder: 'lastFirst' })).toEqual(['Robin|Thomas']);
+test('uses the chosen order', async () => {
+  expect(await readNames(['Name', 'Thomas Robin'], { nameOrder: 'lastFirst' })).toEqual([
+    'Robin|Thomas',
+  ]);
 });
 
-test('asks no question when every surname is marked', () => {
-  expect(parseLines(['Name', 'ROUX Adam', 'Simon, Lina']).nameQuestion).toBeUndefined();
+test('asks no question when every surname is marked', async () => {
+  expect((await parseLines(['Name', 'ROUX Adam', 'Simon, Lina'])).nameQuestion).toBeUndefined();
 });
 
 test.each([
   ['Tom', 'lastName'],
   ['DUPONT', 'firstName'],
-])('reports the single word %j as missing its %s', (name, field) => {
-  expect(parseLines(['Élève', 'ROUX Adam', 'SIMON Lina', name]).errors).toMatchObject([
+])('reports the single word %j as missing its %s', async (name, field) => {
+  expect((await parseLines(['Élève', 'ROUX Adam', 'SIMON Lina', name])).errors).toMatchObject([
     { line: 4, field },
   ]);
 });

@@ -86,12 +86,12 @@ describe('refusals', () => {
   const parseTableOfLength = (rowCount) =>
     parseLines(['Nom;Prénom', ...Array(rowCount).fill('Roux;Adam')]);
 
-  test('accepts 20,000 rows', () => {
-    expect(parseTableOfLength(20_000).entries).toHaveLength(20_000);
+  test('accepts 20,000 rows', async () => {
+    expect((await parseTableOfLength(20_000)).entries).toHaveLength(20_000);
   });
 
-  test('reports 20,001 rows as a table error, which the preview can show', () => {
-    expect(parseTableOfLength(20_001).tableError).toEqual(
+  test('reports 20,001 rows as a table error, which the preview can show', async () => {
+    expect((await parseTableOfLength(20_001)).tableError).toEqual(
       matchError('tooManyRows', { limit: 20_000 }),
     );
   });

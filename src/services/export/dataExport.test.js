@@ -85,7 +85,7 @@ test('links attendance to members and sessions by id', async () => {
 test('writes a members file that can be imported', async () => {
   const text = readEntryText(await exportSmallRegister(), 'members');
 
-  expect(parseLines([text]).members).toMatchObject([
+  expect((await parseLines([text])).members).toMatchObject([
     { lastName: 'Aubert', licenceNo: null, emergencyContacts: [{ phone: '+33639980001' }] },
   ]);
 });

@@ -91,7 +91,7 @@ describe('export then import', () => {
 
         await exportMembers(context, { ...FILE, language });
         const sheets = await readFileSheets(new Uint8Array(readSharedFile(context.platform)));
-        const { entries } = parseRoster(sheets, { today: TODAY });
+        const { entries } = await parseRoster(sheets, { today: TODAY });
 
         expect(await replaceMembers(context, entries)).toEqual(expectedMembers);
       },

@@ -1,6 +1,6 @@
 import {
   insertMemberGroups,
-  insertMembers,
+  upsertMembers,
   replaceMemberGroups,
   selectMember,
   selectMembersByIdentity,
@@ -55,7 +55,7 @@ export async function createMember(context, input) {
   await runWithNewPhoto(context, newPhotoBase64, (photoPath) =>
     context.database.transaction(async (transaction) => {
       await assertCanAddMember(context, transaction);
-      await insertMembers(transaction, [
+      await upsertMembers(transaction, [
         { ...fields, id, photoPath, createdAt: timestamp, updatedAt: timestamp },
       ]);
     }),

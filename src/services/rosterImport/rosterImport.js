@@ -1,6 +1,7 @@
 import { insertEmergencyContacts } from '../../db/emergencyContacts';
 import { selectFullMembers } from '../../db/fullMembers';
-import { insertMembers, updateMembers, updateMembersArchived } from '../../db/members';
+import { updateMembersArchived, upsertMembers } from '../../db/members';
+import { iterateChunks } from '../../utils/progress';
 import { normalizeSearchText } from '../../utils/text';
 import { listClasses } from '../classes/classes';
 import { getTimestamp } from '../clock';
@@ -8,6 +9,8 @@ import { writeEnrolments } from '../classes/enrolments';
 import { ensureCategories, ensureGroups } from '../members/labels';
 import { readMemberQuota } from '../subscription/memberLimit';
 import { planImport } from './rosterPlanning';
+
+const PEOPLE_PER_CHUNK = 500;
 
 async function readImportBaseline(context, executor) {
   const { remainingCount } = await readMemberQuota(context, executor);
@@ -28,82 +31,76 @@ async function resolveLabelIds(context, transaction, ensureLabels, names) {
   return new Map(distinctNames.map((name) => [name, ids.get(normalizeSearchText(name))]));
 }
 
-/** Returns `members` with label ids in place of label names, and without their contacts. */
-async function resolveLabels(context, transaction, members) {
-  const categoryNames = members.map((member) => member.category);
-  const groupNames = members.flatMap((member) => member.groups);
-  const categoryIds = await resolveLabelIds(context, transaction, ensureCategories, categoryNames);
-  const groupIds = await resolveLabelIds(context, transaction, ensureGroups, groupNames);
-  return members.map((member) => ({
-    id: member.id,
-    firstName: member.firstName,
-    lastName: member.lastName,
-    birthDate: member.birthDate,
-    sex: member.sex,
-    licenceNo: member.licenceNo,
-    phone: member.phone,
-    email: member.email,
-    address: member.address,
-    notes: member.notes,
-    medicalAlert: member.medicalAlert,
-    archived: member.archived,
-    createdAt: member.createdAt,
-    updatedAt: member.updatedAt,
-    categoryId: categoryIds.get(member.category) ?? null,
-    groupIds: member.groups.map((name) => groupIds.get(name)),
-  }));
+/** Creates the missing labels of `people`. Returns the Maps `categoryIds` and `groupIds`, by name. */
+async function resolveLabels(context, transaction, people) {
+  const categoryNames = people.map(({ member }) => member.category);
+  const groupNames = people.flatMap(({ member }) => member.groups);
+  return {
+    categoryIds: await resolveLabelIds(context, transaction, ensureCategories, categoryNames),
+    groupIds: await resolveLabelIds(context, transaction, ensureGroups, groupNames),
+  };
 }
 
-function writeContacts({ platform }, transaction, members) {
-  const contacts = members.flatMap(({ id: memberId, emergencyContacts }) =>
-    emergencyContacts.map((contact) => ({ id: platform.crypto.createId(), memberId, ...contact })),
-  );
-  return insertEmergencyContacts(transaction, contacts);
+/** Lists the contacts to insert for `person`. Those of a stored member are never added to. */
+function listNewContacts({ member, stored }) {
+  return stored?.emergencyContacts.length > 0 ? [] : member.emergencyContacts;
 }
 
-/** Returns a Map from each of `people` to its new member id. */
-async function writeNewPeople(context, transaction, people) {
+/** Inserts or updates the members of `people`. Returns a Map from each person to its member id. */
+async function writePeople(context, transaction, people, onProgress) {
+  const { createId } = context.platform.crypto;
   const timestamp = getTimestamp(context);
-  const members = people.map(({ member }) => ({
-    id: context.platform.crypto.createId(),
-    createdAt: timestamp,
-    updatedAt: timestamp,
-    ...member,
-  }));
-  await insertMembers(transaction, await resolveLabels(context, transaction, members));
-  await writeContacts(context, transaction, members);
-  return new Map(people.map((person, index) => [person, members[index].id]));
-}
+  const { categoryIds, groupIds } = await resolveLabels(context, transaction, people);
+  const idByPerson = new Map(people.map((person) => [person, person.stored?.id ?? createId()]));
 
-async function writeCompletedPeople(context, transaction, people) {
-  const updatedAt = getTimestamp(context);
-  const members = await resolveLabels(
-    context,
-    transaction,
-    people.map(({ member }) => ({ ...member, updatedAt })),
-  );
-  await updateMembers(transaction, members);
-  const peopleWithoutContacts = people.filter(
-    ({ stored }) => stored.emergencyContacts.length === 0,
-  );
-  await writeContacts(
-    context,
-    transaction,
-    peopleWithoutContacts.map(({ member }) => member),
-  );
+  function toMember(person) {
+    const { member } = person;
+    return {
+      id: idByPerson.get(person),
+      firstName: member.firstName,
+      lastName: member.lastName,
+      birthDate: member.birthDate,
+      sex: member.sex,
+      licenceNo: member.licenceNo,
+      phone: member.phone,
+      email: member.email,
+      address: member.address,
+      notes: member.notes,
+      medicalAlert: member.medicalAlert,
+      archived: member.archived,
+      createdAt: member.createdAt ?? timestamp,
+      updatedAt: timestamp,
+      categoryId: categoryIds.get(member.category) ?? null,
+      groupIds: member.groups.map((name) => groupIds.get(name)),
+    };
+  }
+
+  function toContacts(person) {
+    const memberId = idByPerson.get(person);
+    return listNewContacts(person).map((contact) => ({ id: createId(), memberId, ...contact }));
+  }
+
+  for await (const chunk of iterateChunks(people, PEOPLE_PER_CHUNK, onProgress)) {
+    await upsertMembers(transaction, chunk.map(toMember));
+    await insertEmergencyContacts(transaction, chunk.flatMap(toContacts));
+  }
+  return idByPerson;
 }
 
 /**
  * Imports the `entries` of parseRoster in one transaction, and enrols everyone in `slotId` if given.
  * `linesAddedAsNew` and `shouldRestore` are planImport's. Returns the counts and the skipped rows.
  */
-export function importRoster(context, { slotId, isOverCapacityConfirmed, ...planInput }) {
+export function importRoster(
+  context,
+  { slotId, isOverCapacityConfirmed, onProgress, ...planInput },
+) {
   return context.database.transaction(async (transaction) => {
     const plan = planImport({ ...planInput, ...(await readImportBaseline(context, transaction)) });
-    const newIds = await writeNewPeople(context, transaction, plan.newPeople);
-    const getMemberId = (person) => person.stored?.id ?? newIds.get(person);
+    const changedPeople = [...plan.newPeople, ...plan.completedPeople];
+    const idByPerson = await writePeople(context, transaction, changedPeople, onProgress);
+    const getMemberId = (person) => person.stored?.id ?? idByPerson.get(person);
 
-    await writeCompletedPeople(context, transaction, plan.completedPeople);
     await updateMembersArchived(transaction, {
       memberIds: plan.restoredPeople.map(getMemberId),
       isArchived: false,

@@ -22,21 +22,32 @@ export function getIdentity(member) {
   };
 }
 
+function areValuesCompatible(value, otherValue) {
+  return !value || !otherValue || value === otherValue;
+}
+
 function areIdentitiesCompatible(identity, otherIdentity) {
-  return ['birthDate', 'licenceKey'].every(
-    (key) => !identity[key] || !otherIdentity[key] || identity[key] === otherIdentity[key],
+  return (
+    areValuesCompatible(identity.birthDate, otherIdentity.birthDate) &&
+    areValuesCompatible(identity.licenceKey, otherIdentity.licenceKey)
   );
 }
 
+const formatBirthKey = (nameKey, birthDate) => `${birthDate} ${nameKey}`;
+
 /** An index of people, each an object with an `identity` and, once a row matches, `isMatched`. */
 export function createPersonIndex() {
-  const peopleByName = new Map();
   const peopleByLicence = new Map();
+  const peopleByName = new Map();
+  const peopleByBirthKey = new Map();
+  const unlicensedPeopleByName = new Map();
 
   function addPerson(person) {
-    const { nameKey, licenceKey } = person.identity;
+    const { nameKey, licenceKey, birthDate } = person.identity;
     appendToGroup(peopleByName, nameKey, person);
+    appendToGroup(peopleByBirthKey, formatBirthKey(nameKey, birthDate), person);
     if (licenceKey) appendToGroup(peopleByLicence, licenceKey, person);
+    else appendToGroup(unlicensedPeopleByName, nameKey, person);
   }
 
   /** Gives `person` what a matching row's `identity` adds, so that later rows are compared with it. */
@@ -48,31 +59,40 @@ export function createPersonIndex() {
     }
   }
 
-  /** Returns `{ person, ambiguity }` or null. `ambiguity` is `nameOnly`, `licenceOnly`, or null if certain. */
-  function findMatch(identity) {
-    const hasSameValue = (person, key) => person.identity[key] === identity[key];
-    const licenceHolder = findTopScoringItem(
-      peopleByLicence.get(identity.licenceKey) ?? [],
-      (person) => [hasSameValue(person, 'nameKey')],
+  /** Reads the narrowest index, since a wrongly mapped column gives every row the same name. */
+  function listNamesakes({ nameKey, licenceKey, birthDate }) {
+    const namesakes = (licenceKey ? unlicensedPeopleByName : peopleByName).get(nameKey) ?? [];
+    if (namesakes.length === 0 || !birthDate) return namesakes;
+    return [birthDate, null].flatMap(
+      (date) => peopleByBirthKey.get(formatBirthKey(nameKey, date)) ?? [],
     );
-    if (licenceHolder) {
-      return {
-        person: licenceHolder,
-        ambiguity: hasSameValue(licenceHolder, 'nameKey') ? null : 'licenceOnly',
-      };
-    }
+  }
 
-    const candidates = (peopleByName.get(identity.nameKey) ?? []).filter((person) =>
-      areIdentitiesCompatible(identity, person.identity),
+  function findLicenceMatch({ nameKey, licenceKey }) {
+    const holders = peopleByLicence.get(licenceKey);
+    if (!holders) return null;
+    const namesake = holders.find((person) => person.identity.nameKey === nameKey);
+    return { person: namesake ?? holders[0], ambiguity: namesake ? null : 'licenceOnly' };
+  }
+
+  function findNameMatch(identity) {
+    const { birthDate } = identity;
+    const candidates = listNamesakes(identity).filter((candidate) =>
+      areIdentitiesCompatible(identity, candidate.identity),
     );
     // Preferring an unmatched person pairs two identical rows with two identical members.
-    const candidate = findTopScoringItem(candidates, (person) => [
-      hasSameValue(person, 'birthDate'),
-      !person.isMatched,
+    const person = findTopScoringItem(candidates, (candidate) => [
+      candidate.identity.birthDate === birthDate,
+      !candidate.isMatched,
     ]);
-    if (!candidate) return null;
-    const isCertain = identity.birthDate !== null && hasSameValue(candidate, 'birthDate');
-    return { person: candidate, ambiguity: isCertain ? null : 'nameOnly' };
+    if (!person) return null;
+    const isCertain = birthDate !== null && person.identity.birthDate === birthDate;
+    return { person, ambiguity: isCertain ? null : 'nameOnly' };
+  }
+
+  /** Returns `{ person, ambiguity }` or null. `ambiguity` is `nameOnly`, `licenceOnly`, or null if certain. */
+  function findMatch(identity) {
+    return findLicenceMatch(identity) ?? findNameMatch(identity);
   }
 
   return { addPerson, completeIdentity, findMatch };

@@ -6,7 +6,10 @@ import { createMemberReader } from '../../csv/roster/memberReader';
 import { detectNameStyle, splitFullName, splitMarkedName } from '../../csv/roster/names';
 import { createRowInspector } from '../../csv/roster/rowDefects';
 import { findRosterSheetIndex, findTable } from '../../csv/roster/table';
+import { iterateChunks } from '../../utils/progress';
 import { createRosterRowSchema } from '../schemas/rosterRow';
+
+const ROWS_PER_CHUNK = 250;
 
 function listFieldTexts({ columns, rows }, field) {
   const { readText } = createCellReader(columns);
@@ -66,13 +69,14 @@ function describeIssue({ path, code, maximum }, writtenValues) {
   return { field, reason: value ? 'invalid' : 'missing', value };
 }
 
-function validateRows(table, styles, today) {
+async function validateRows(table, styles, { today, onProgress }) {
   const readMember = createMemberReader(table, styles);
   const { readText } = createCellReader(table.columns);
   const schema = createRosterRowSchema(today);
   const entries = [];
   const errors = [];
-  for (const { line, cells } of table.rows) {
+
+  function validateRow({ line, cells }) {
     const member = readMember(cells);
     const result = schema.safeParse(member);
     if (result.success) {
@@ -82,6 +86,10 @@ function validateRows(table, styles, today) {
       const name = `${member.firstName} ${member.lastName}`.trim();
       errors.push({ line, ...describeIssue(result.error.issues[0], writtenValues), name });
     }
+  }
+
+  for await (const rows of iterateChunks(table.rows, ROWS_PER_CHUNK, onProgress)) {
+    rows.forEach(validateRow);
   }
   return { entries, errors };
 }
@@ -103,7 +111,7 @@ function findTableError({ columns, rows }) {
  * is a `tableError`. `choices` override what is detected: `sheetIndex`, `hasHeader`,
  * `fieldByColumnIndex`, `dateOrder` and `nameOrder`.
  */
-export function parseRoster(sheets, { today, ...choices }) {
+export async function parseRoster(sheets, { today, onProgress, ...choices }) {
   const sheetIndex = choices.sheetIndex ?? findRosterSheetIndex(sheets);
   const table = findTable(sheets[sheetIndex], choices);
   const tableError = findTableError(table);
@@ -114,7 +122,7 @@ export function parseRoster(sheets, { today, ...choices }) {
   const dates = analyzeDates(memberTable, { ...choices, today });
   const names = analyzeNames(memberTable, choices);
   const styles = { dateStyle: dates.style, nameStyle: names.style };
-  const { entries, errors } = validateRows(memberTable, styles, today);
+  const { entries, errors } = await validateRows(memberTable, styles, { today, onProgress });
   return {
     sheetIndex,
     table,

@@ -8,7 +8,7 @@ import { parseRoster } from './rosterParsing';
 test.each(Object.entries(expectedByFileName))('reads %s', async (fileName, expectedResult) => {
   const sheets = await readFileSheets(readRosterFixture(fileName));
 
-  const { entries, errors, dateQuestion } = parseRoster(sheets, { today: TODAY });
+  const { entries, errors, dateQuestion } = await parseRoster(sheets, { today: TODAY });
 
   expect({ members: entries.map(({ member }) => member), errors }).toMatchObject(expectedResult);
   expect(dateQuestion).toBeUndefined();
@@ -21,16 +21,16 @@ describe('a list without a header', () => {
     [['- Aubert Inès', '- Bernard Malo']],
     [['Aubert, Inès', 'Bernard, Malo']],
     [['1\tInès\tAubert\tPlayer', '2\tMalo\tParent\tPlayer']],
-  ])('finds the names of %j', (lines) => {
-    expect(parseLines(lines).members).toMatchObject([
+  ])('finds the names of %j', async (lines) => {
+    expect((await parseLines(lines)).members).toMatchObject([
       { firstName: 'Inès', lastName: 'Aubert' },
       { firstName: 'Malo' },
     ]);
   });
 
-  test('finds the other fields from their values', () => {
+  test('finds the other fields from their values', async () => {
     expect(
-      parseLines(['AUBERT Inès;F;24/06/2015;06 39 98 00 01;a@example.org']).members,
+      (await parseLines(['AUBERT Inès;F;24/06/2015;06 39 98 00 01;a@example.org'])).members,
     ).toMatchObject([
       { sex: 'female', birthDate: '2015-06-24', phone: '06 39 98 00 01', email: 'a@example.org' },
     ]);
@@ -40,25 +40,29 @@ describe('a list without a header', () => {
     ['Inès Aubert 06 39 98 00 01', { phone: '06 39 98 00 01' }],
     ['Inès Aubert (24/06/2015)', { birthDate: '2015-06-24' }],
     ['Inès Aubert <a@example.org>', { email: 'a@example.org' }],
-  ])('reads the detail after the name in %j', (line, expectedFields) => {
-    expect(parseLines([line]).members).toMatchObject([{ lastName: 'Aubert', ...expectedFields }]);
+  ])('reads the detail after the name in %j', async (line, expectedFields) => {
+    expect((await parseLines([line])).members).toMatchObject([
+      { lastName: 'Aubert', ...expectedFields },
+    ]);
   });
 
-  test('reads several names on one line', () => {
-    expect(parseLines(['Inès Aubert, Adam Roux, Lina Simon']).members).toHaveLength(3);
+  test('reads several names on one line', async () => {
+    expect((await parseLines(['Inès Aubert, Adam Roux, Lina Simon'])).members).toHaveLength(3);
   });
 
-  test('takes unknown words above dates for a header', () => {
-    expect(parseLines(['Vorname;Nachname;Geburtstag', 'Anna;Weber;24.06.2015'])).toMatchObject({
+  test('takes unknown words above dates for a header', async () => {
+    expect(
+      await parseLines(['Vorname;Nachname;Geburtstag', 'Anna;Weber;24.06.2015']),
+    ).toMatchObject({
       members: [{ firstName: 'Anna', lastName: 'Weber' }],
       errors: [],
     });
   });
 
-  test('skips the first row when told that it is a header', () => {
-    expect(parseLines(['Judo Mercredi', 'Inès Aubert'], { hasHeader: true }).members).toHaveLength(
-      1,
-    );
+  test('skips the first row when told that it is a header', async () => {
+    expect(
+      (await parseLines(['Judo Mercredi', 'Inès Aubert'], { hasHeader: true })).members,
+    ).toHaveLength(1);
   });
 });
 
@@ -67,29 +71,29 @@ test.each([
   ['noNameColumn', ['email,phone', 'a@example.org,0639980001']],
   ['noNameColumn', ['Prénom', 'Inès']],
   ['noRows', ['firstName,lastName']],
-])('reports %s for %j', (reason, lines) => {
-  expect(parseLines(lines).tableError.code).toBe(`rosterImport.errors.${reason}`);
+])('reports %s for %j', async (reason, lines) => {
+  expect((await parseLines(lines)).tableError.code).toBe(`rosterImport.errors.${reason}`);
 });
 
 describe('date order', () => {
-  test('asks when the column proves neither order', () => {
-    expect(parseColumn('DOB', ['03/04/2014']).dateQuestion).toEqual({
+  test('asks when the column proves neither order', async () => {
+    expect((await parseColumn('DOB', ['03/04/2014'])).dateQuestion).toEqual({
       text: '03/04/2014',
       order: null,
       readings: { dayFirst: '2014-04-03', monthFirst: '2014-03-04' },
     });
   });
 
-  test('applies the answer', () => {
+  test('applies the answer', async () => {
     expect(
-      parseColumn('DOB', ['03/04/2014'], { dateOrder: 'monthFirst' }).members[0].birthDate,
+      (await parseColumn('DOB', ['03/04/2014'], { dateOrder: 'monthFirst' })).members[0].birthDate,
     ).toBe('2014-03-04');
   });
 
-  test("rejects a date that contradicts the column's order", () => {
-    expect(parseColumn('DOB', ['25/12/2013', '26/12/2013', '12/27/2013']).errors).toMatchObject([
-      { line: 4, field: 'birthDate' },
-    ]);
+  test("rejects a date that contradicts the column's order", async () => {
+    expect(
+      (await parseColumn('DOB', ['25/12/2013', '26/12/2013', '12/27/2013'])).errors,
+    ).toMatchObject([{ line: 4, field: 'birthDate' }]);
   });
 });
 
@@ -102,8 +106,8 @@ describe('rows left out', () => {
     ['Parent phone', 'at work', 'emergencyContacts', 'invalid'],
     ['Licence', '9,6E+11', 'licenceNo', 'invalid'],
     ['Groups', 'x'.repeat(61), 'groups', 'tooLong'],
-  ])('rejects the %s %j', (heading, value, field, reason) => {
-    expect(parseColumn(heading, [value]).errors).toMatchObject([
+  ])('rejects the %s %j', async (heading, value, field, reason) => {
+    expect((await parseColumn(heading, [value])).errors).toMatchObject([
       { line: 2, name: 'Inès Aubert', field, reason, value },
     ]);
   });
@@ -115,8 +119,13 @@ describe('rows left out', () => {
     ['Moyenne de la classe;', 'notMember'],
     ['Édité le 04/09/2026;', 'notMember'],
     ['VIDAL;Émile;M', 'extraCells'],
-  ])('lists %j as %s', (row, reason) => {
-    const { members, errors } = parseLines(['Élève;Sexe', 'ROUX Adam;M', row, 'SIMON Lina;F']);
+  ])('lists %j as %s', async (row, reason) => {
+    const { members, errors } = await parseLines([
+      'Élève;Sexe',
+      'ROUX Adam;M',
+      row,
+      'SIMON Lina;F',
+    ]);
 
     expect(members).toHaveLength(2);
     expect(errors).toMatchObject([{ line: 3, reason }]);
@@ -124,12 +133,12 @@ describe('rows left out', () => {
 
   test.each([[['Nom;Prénom', 'Total;Léa']], [['Élève', 'PAGE Léa']], [['Élève', 'CLASSE Léa']]])(
     'keeps a member whose name looks like a footer in %j',
-    (lines) => {
-      expect(parseLines(lines).members).toMatchObject([{ firstName: 'Léa' }]);
+    async (lines) => {
+      expect((await parseLines(lines)).members).toMatchObject([{ firstName: 'Léa' }]);
     },
   );
 
-  test('accounts for every non-empty row', () => {
+  test('accounts for every non-empty row', async () => {
     const cell = fc.constantFrom(
       '',
       'Roux',
@@ -142,19 +151,19 @@ describe('rows left out', () => {
       '@',
     );
     const rows = fc.array(fc.array(cell, { minLength: 1, maxLength: 6 }), { maxLength: 8 });
-    const property = fc.property(rows, (cellRows) => {
+    const property = fc.asyncProperty(rows, async (cellRows) => {
       const lines = [
         'Nom;Prénom;Né le;Tél',
         'Aubert;Inès;;',
         ...cellRows.map((cells) => cells.join(';')),
       ];
-      const { entries, errors } = parseLines(lines);
+      const { entries, errors } = await parseLines(lines);
 
       expect(entries.length + errors.length).toBe(
         1 + cellRows.filter((cells) => cells.some(Boolean)).length,
       );
     });
 
-    fc.assert(property, { seed: 7, numRuns: 100 });
+    await fc.assert(property, { seed: 7, numRuns: 100 });
   });
 });

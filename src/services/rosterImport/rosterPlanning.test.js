@@ -4,12 +4,12 @@ import { planImport } from './rosterPlanning';
 
 const HEADER = 'firstName,lastName,birthDate,licenceNo,email';
 
-function planRows({ stored = [], rows, ...options }) {
-  const storedMembers = parseLines([HEADER, ...stored]).members.map((member, id) => ({
+async function planRows({ stored = [], rows, ...options }) {
+  const storedMembers = (await parseLines([HEADER, ...stored])).members.map((member, id) => ({
     ...member,
     id,
   }));
-  const { entries } = parseLines([HEADER, ...rows]);
+  const { entries } = await parseLines([HEADER, ...rows]);
   return planImport({ entries, storedMembers, remainingCount: Infinity, ...options });
 }
 
@@ -37,20 +37,20 @@ function findLastRow({ newRows, knownRows }) {
 
 test.each(PAIRS)(
   'classifies a row with %s as a member',
-  (_description, first, second, ...expected) => {
-    expect(findLastRow(planRows({ stored: [first], rows: [second] }))).toEqual(expected);
+  async (_description, first, second, ...expected) => {
+    expect(findLastRow(await planRows({ stored: [first], rows: [second] }))).toEqual(expected);
   },
 );
 
 test.each(PAIRS)(
   'classifies a row with %s as an earlier row',
-  (_description, first, second, ...expected) => {
-    expect(findLastRow(planRows({ rows: [first, second] }))).toEqual(expected);
+  async (_description, first, second, ...expected) => {
+    expect(findLastRow(await planRows({ rows: [first, second] }))).toEqual(expected);
   },
 );
 
-test('adds a match on name alone as new when asked', () => {
-  const plan = planRows({
+test('adds a match on name alone as new when asked', async () => {
+  const plan = await planRows({
     stored: ['Léa,Roux'],
     rows: ['Léa,Roux,2015-06-04'],
     linesAddedAsNew: [2],
@@ -63,8 +63,8 @@ test('adds a match on name alone as new when asked', () => {
   });
 });
 
-test('matches only one of two same-name rows with birth dates to a member without one', () => {
-  const plan = planRows({
+test('matches only one of two same-name rows with birth dates to a member without one', async () => {
+  const plan = await planRows({
     stored: ['Léa,Roux'],
     rows: ['Léa,Roux,2015-06-04', 'Léa,Roux,2016-01-20'],
   });
@@ -72,8 +72,8 @@ test('matches only one of two same-name rows with birth dates to a member withou
   expect(plan).toMatchObject({ knownRows: [{ line: 2 }], newRows: [{ line: 3 }] });
 });
 
-test('pairs two identical rows with two identical members', () => {
-  const { knownRows } = planRows({
+test('pairs two identical rows with two identical members', async () => {
+  const { knownRows } = await planRows({
     stored: ['Léa,Roux', 'Léa,Roux'],
     rows: ['Léa,Roux', 'Léa,Roux'],
   });
@@ -81,8 +81,8 @@ test('pairs two identical rows with two identical members', () => {
   expect(knownRows.map(({ person }) => person.stored.id)).toEqual([0, 1]);
 });
 
-test('leaves a member to the row that matches with certainty', () => {
-  const { knownRows } = planRows({
+test('leaves a member to the row that matches with certainty', async () => {
+  const { knownRows } = await planRows({
     stored: ['Léa,Roux,2015-06-04', 'Léa,Roux,2016-01-20'],
     rows: ['Léa,Roux', 'Léa,Roux,2015-06-04'],
   });
@@ -90,13 +90,13 @@ test('leaves a member to the row that matches with certainty', () => {
   expect(knownRows.map(({ person }) => person.stored.id)).toEqual([1, 0]);
 });
 
-test('skips the repeat of a skipped row', () => {
-  const plan = planRows({ rows: ['Léa,Roux', 'Léa,Roux'], remainingCount: 0 });
+test('skips the repeat of a skipped row', async () => {
+  const plan = await planRows({ rows: ['Léa,Roux', 'Léa,Roux'], remainingCount: 0 });
 
   expect(plan).toMatchObject({ skippedRows: [{ line: 2 }, { line: 3 }], enrollablePeople: [] });
 });
 
-test('a second import of any list of same-name rows adds and changes nobody', () => {
+test('a second import of any list of same-name rows adds and changes nobody', async () => {
   const row = fc
     .tuple(
       fc.constantFrom('Léa,Roux', 'Tom,Roux'),
@@ -104,11 +104,14 @@ test('a second import of any list of same-name rows adds and changes nobody', ()
       fc.constantFrom('', '48', '49'),
     )
     .map((cells) => cells.join());
-  const property = fc.property(fc.array(row, { minLength: 1, maxLength: 6 }), (rows) => {
-    const storedMembers = planRows({ rows }).newPeople.map(({ member }) => member);
+  const property = fc.asyncProperty(fc.array(row, { minLength: 1, maxLength: 6 }), async (rows) => {
+    const storedMembers = (await planRows({ rows })).newPeople.map(({ member }) => member);
 
-    expect(planRows({ rows, storedMembers })).toMatchObject({ newRows: [], completedPeople: [] });
+    expect(await planRows({ rows, storedMembers })).toMatchObject({
+      newRows: [],
+      completedPeople: [],
+    });
   });
 
-  fc.assert(property, { seed: 7, numRuns: 200 });
+  await fc.assert(property, { seed: 7, numRuns: 200 });
 });

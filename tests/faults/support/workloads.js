@@ -42,17 +42,17 @@ async function createFinishSteps(context, { slotId, sessionKey, memberIds }) {
 }
 
 // The second import completes the members of the first, and adds as many again.
-function createImportSteps(_context, { slotId }) {
-  function createStep(header, rowCount, formatCells) {
+async function createImportSteps(_context, { slotId }) {
+  async function createStep(header, rowCount, formatCells) {
     const rows = generateNames(rowCount).map(
       (name, index) => `${name.replace('Pupil ', 'Player;')};${formatCells(index)}`,
     );
-    const { entries } = parseLines([`firstName;lastName;${header}`, ...rows]);
+    const { entries } = await parseLines([`firstName;lastName;${header}`, ...rows]);
     return { name: 'importRoster', input: { entries, slotId } };
   }
   return [
-    createStep('category', IMPORT_ROW_COUNT, (index) => `Level ${index % 4}`),
-    createStep(
+    await createStep('category', IMPORT_ROW_COUNT, (index) => `Level ${index % 4}`),
+    await createStep(
       'groups;Parent name;Parent phone',
       2 * IMPORT_ROW_COUNT,
       (index) => `Squad ${index % 7};Dana Roux;06 39 98 45 67`,
