@@ -1,3 +1,4 @@
+import { upsertAttendance } from '../../src/db/attendance';
 import { runWithoutIndexes } from '../../src/db/backup';
 import { upsertMembers } from '../../src/db/members';
 import { insertRows } from '../../src/db/rows';
@@ -6,7 +7,9 @@ import { getTimestamp, getToday } from '../../src/services/clock';
 import { ensureCategories, ensureGroups } from '../../src/services/members/labels';
 import { writePhoto } from '../../src/services/members/photos';
 import { SELECTABLE_COLOURS } from '../../src/config/colours';
+import { splitIntoChunks } from '../../src/utils/collections';
 import { addDays, getWeekday } from '../../src/utils/dates';
+import { compareText } from '../../src/utils/text';
 import { drawMark } from './history';
 import { createParentContact, createPerson } from './people';
 import { createRandom } from './random';
@@ -25,6 +28,7 @@ const CATEGORY_NAMES = ['U8', 'U10', 'U12', 'U14', 'U16', 'U18'];
 const GROUP_NAMES = ['Beginners', 'Competition', 'Leisure', 'School bus', 'Summer camp'];
 const GROUP_MEMBERSHIP_RATE = 0.2;
 const EXEMPTION_RATE = 0.1;
+const ROLLS_PER_STATEMENT = 100;
 
 function createLabels(context) {
   return context.database.transaction(async (transaction) => ({
@@ -78,7 +82,8 @@ function planClasses(members, recordCount) {
   const sessionCount = Math.ceil(recordCount / CLASS_SIZE);
   const firstSessionCount = Math.ceil(sessionCount * FIRST_CLASS_RECORD_SHARE);
   return Array.from({ length: classCount }, (_, index) => ({
-    members: members.slice(index * CLASS_SIZE, (index + 1) * CLASS_SIZE),
+    // Spread over the table, which is slower to write and read than a class added in one import.
+    members: Array.from({ length: CLASS_SIZE }, (_, rank) => members[rank * classCount + index]),
     dayOffset: index < TODAY_CLASS_COUNT ? 0 : 1 + (index % 6),
     startHour: index < TODAY_CLASS_COUNT ? 17 + index : 8 + Math.floor(index / 6),
     overdueCount: (index + 1) % CLASSES_PER_OVERDUE_ROLL === 0 ? 1 : 0,
@@ -89,6 +94,7 @@ function planClasses(members, recordCount) {
   }));
 }
 
+/** Stores a class and its enrolments, and returns its rolls, each `{ session, records }`. */
 async function seedClass({ transaction, random, createId, today }, activityId, plan) {
   const formatHour = (hour) => `${String(hour).padStart(2, '0')}:00`;
   const schedule = {
@@ -111,20 +117,31 @@ async function seedClass({ transaction, random, createId, today }, activityId, p
     };
   });
   const enrolments = plan.members.map(({ id }) => ({ slotId, memberId: id, enrolledAt: fromDate }));
-  const records = sessions.flatMap((session) =>
-    plan.members.map(({ id }) => ({
+  const rolls = sessions.map((session) => ({
+    session,
+    records: plan.members.map(({ id }) => ({
       sessionId: session.id,
       memberId: id,
       markedAt: session.finishedAt,
       ...drawMark(random, ABSENCE_RATE),
     })),
-  );
+  }));
   await insertRows(transaction, 'slots', [
     { ...schedule, id: slotId, weekday: getWeekday(fromDate), intervalWeeks: 1, fromDate },
   ]);
   await insertRows(transaction, 'enrolments', enrolments);
-  await insertRows(transaction, 'sessions', sessions);
-  await insertRows(transaction, 'attendance', records);
+  return rolls;
+}
+
+/** Stores `rolls` in date order, as a leader does, so that those of a class are not side by side. */
+async function seedRolls(transaction, rolls) {
+  rolls.sort((first, second) => compareText(first.session.date, second.session.date));
+  for (const chunk of splitIntoChunks(rolls, ROLLS_PER_STATEMENT)) {
+    const sessions = chunk.map((roll) => roll.session);
+    const records = chunk.flatMap((roll) => roll.records);
+    await insertRows(transaction, 'sessions', sessions);
+    await upsertAttendance(transaction, records);
+  }
 }
 
 /**
@@ -149,11 +166,11 @@ export async function seedSyntheticRegister(context, { seed = 1, recordCount, ..
     const seeder = { transaction, random, createId, today: getToday(context) };
     await seedMemberRecords(seeder, members);
     await insertRows(transaction, 'activities', activities);
-    await runWithoutIndexes(transaction, async () => {
-      for (const [index, plan] of plans.entries()) {
-        await seedClass(seeder, activities[index % activities.length].id, plan);
-      }
-    });
+    const rolls = [];
+    for (const [index, plan] of plans.entries()) {
+      rolls.push(...(await seedClass(seeder, activities[index % activities.length].id, plan)));
+    }
+    await runWithoutIndexes(transaction, () => seedRolls(transaction, rolls));
     await updateSettings(transaction, {
       passcodeOffered: true,
       entitlementActive: true,

@@ -1,5 +1,4 @@
 import { ABSENT_STATUSES, ATTENDED_STATUSES } from '../config/attendance';
-import { buildActiveMemberCondition } from './conditions';
 import { buildCountedRecords, isWideScope } from './countedRecords';
 import { JSON_LIST } from './rows';
 
@@ -21,16 +20,18 @@ export function selectAbsenceStreaks(database, scope, minAbsenceCount) {
   const { sql, parameters } = buildCountedRecords(scope);
   return database.all(
     `WITH absences AS MATERIALIZED (
-       SELECT memberId, date, ${STARTS_AT} AS absentAt ${sql} AND ${IS_ABSENT}
+       SELECT memberRowId, date, ${STARTS_AT} AS absentAt ${sql} AND ${IS_ABSENT}
      ),
      lastAttendances AS MATERIALIZED (
-       SELECT memberId, ${LAST_ATTENDED_AT} AS attendedAt ${sql}
-         AND +memberId IN (SELECT memberId FROM absences GROUP BY memberId HAVING count(*) >= ?)
-       GROUP BY memberId
+       SELECT memberRowId, ${LAST_ATTENDED_AT} AS attendedAt ${sql} AND +memberRowId IN (
+         SELECT memberRowId FROM absences GROUP BY memberRowId HAVING count(*) >= ?
+       )
+       GROUP BY memberRowId
      )
-     SELECT memberId, count(*) AS absenceCount, min(date) AS firstDate, max(date) AS lastDate
-     FROM absences JOIN lastAttendances USING (memberId)
-     WHERE absentAt > attendedAt GROUP BY memberId HAVING absenceCount >= ?`,
+     SELECT (SELECT id FROM members WHERE rowId = memberRowId) AS memberId,
+       count(*) AS absenceCount, min(date) AS firstDate, max(date) AS lastDate
+     FROM absences JOIN lastAttendances USING (memberRowId)
+     WHERE absentAt > attendedAt GROUP BY memberRowId HAVING absenceCount >= ?`,
     [...parameters, ...parameters, minAbsenceCount, minAbsenceCount],
   );
 }
@@ -48,17 +49,15 @@ export async function selectLastCountedDate(database, scope) {
  */
 export async function selectNonAttendingMemberIds(database, { scope, recentScope }) {
   const recentRecords = buildCountedRecords(recentScope);
-  const records = buildCountedRecords(scope);
-  const candidates = isWideScope(scope)
-    ? { sql: 'SELECT id AS memberId FROM members', parameters: [] }
-    : { sql: `SELECT memberId ${records.sql} AND ${IS_ABSENT}`, parameters: records.parameters };
+  const records = isWideScope(scope) ? null : buildCountedRecords(scope);
   const members = await database.all(
-    `SELECT memberId
-     FROM (${candidates.sql} EXCEPT SELECT memberId ${recentRecords.sql} AND ${IS_ATTENDED})
-     WHERE ${buildActiveMemberCondition('memberId')}`,
-    [...candidates.parameters, ...recentRecords.parameters],
+    `SELECT id FROM members
+     WHERE rowId NOT IN (SELECT memberRowId ${recentRecords.sql} AND ${IS_ATTENDED})
+       AND archived = 0
+       ${records ? `AND +rowId IN (SELECT memberRowId ${records.sql} AND ${IS_ABSENT})` : ''}`,
+    [...recentRecords.parameters, ...(records?.parameters ?? [])],
   );
-  return members.map(({ memberId }) => memberId);
+  return members.map((member) => member.id);
 }
 
 /** Selects the unarchived members among `memberIds`, in name order. */

@@ -116,7 +116,7 @@ export async function insertRowBatch(database, { name, columns }, json) {
 
 /** Returns whether SQLite refused a batch for its content, as opposed to failing to write it. */
 export function isInvalidBatchError(error) {
-  return /constraint failed|malformed JSON|cannot store/.test(error.message);
+  return /constraint failed|malformed JSON|cannot store|datatype mismatch/.test(error.message);
 }
 
 export async function hasForeignKeyViolation(database) {

@@ -1,11 +1,20 @@
 import { ATTENDANCE_STATUSES } from '../config/attendance';
+import { JSON_LIST } from './rows';
 
 // SQL fragments for rules that several repositories apply. Parameters are SQL expressions, each
 // used once, so `?` binds one value.
 
+/** The `rowId` of each member in a bound JSON array of ids, as a list for `IN`. */
+export const MEMBER_ROW_IDS = `(SELECT rowId FROM members WHERE id IN ${JSON_LIST})`;
+
 export const SESSION_HAS_MARK = `EXISTS (
-  SELECT 1 FROM attendance WHERE sessionId = sessions.id AND attendance.status <> 'unmarked'
+  SELECT 1 FROM attendance WHERE sessionRowId = sessions.rowId AND attendance.status <> 'unmarked'
 )`;
+
+/** The `rowId` of the row of `table`, members or sessions, by which attendance refers to it. */
+export function buildRowIdLookup(table, idSql) {
+  return `(SELECT rowId FROM ${table} WHERE id = ${idSql})`;
+}
 
 /** True when the `enrolments` row covers the date. */
 export function buildEnrolledCondition(dateSql) {

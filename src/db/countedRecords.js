@@ -1,5 +1,5 @@
 import { countDaysBetween } from '../utils/dates';
-import { JSON_LIST } from './rows';
+import { buildRowIdLookup, MEMBER_ROW_IDS } from './conditions';
 
 // A `scope` selects attendance records. Its keys are those of the two tables below; a null or
 // missing key selects all.
@@ -12,11 +12,13 @@ const SESSION_CONDITIONS = {
 };
 
 const MEMBER_CONDITIONS = {
-  memberId: 'memberId = ?',
-  memberIds: `memberId IN ${JSON_LIST}`,
+  memberId: `memberRowId = ${buildRowIdLookup('members', '?')}`,
+  memberIds: `memberRowId IN ${MEMBER_ROW_IDS}`,
   // The unary plus stops SQLite from seeking every listed member in every session.
-  categoryId: '+memberId IN (SELECT id FROM members WHERE categoryId = ?)',
-  groupId: '+memberId IN (SELECT memberId FROM memberGroups WHERE groupId = ?)',
+  categoryId: '+memberRowId IN (SELECT rowId FROM members WHERE categoryId = ?)',
+  groupId: `+memberRowId IN (
+    SELECT members.rowId FROM memberGroups JOIN members ON members.id = memberId WHERE groupId = ?
+  )`,
 };
 
 const LONG_PERIOD_DAYS = 183;
@@ -31,7 +33,7 @@ function buildCondition(baseSql, conditions, scope) {
   };
 }
 
-/** Returns `{ sql, parameters }` for the condition that `scope` puts on a `memberId` column. */
+/** Returns `{ sql, parameters }` for the condition that `scope` puts on a `memberRowId` column. */
 export function buildMemberCondition(scope) {
   return buildCondition('true', MEMBER_CONDITIONS, scope);
 }
@@ -68,12 +70,12 @@ export function buildCountedRecords(scope) {
     : 'sessions CROSS JOIN attendance';
   return buildClauses(
     scope,
-    (sessionSql) => `FROM ${tables} ON sessionId = sessions.id WHERE ${sessionSql}`,
+    (sessionSql) => `FROM ${tables} ON sessionRowId = sessions.rowId WHERE ${sessionSql}`,
   );
 }
 
 /**
- * Like buildCountedRecords, for a query that groups by `sessionId` and reads no column of `sessions`.
+ * Like buildCountedRecords, for a query that groups by session and reads no column of `sessions`.
  * The records are read in their stored order, so grouping them needs no sort.
  */
 export function buildCountedRecordsBySession(scope) {
@@ -81,12 +83,12 @@ export function buildCountedRecordsBySession(scope) {
   return buildClauses(
     scope,
     (sessionSql) =>
-      `FROM attendance WHERE sessionId IN (SELECT id FROM sessions WHERE ${sessionSql})`,
+      `FROM attendance WHERE sessionRowId IN (SELECT rowId FROM sessions WHERE ${sessionSql})`,
   );
 }
 
 /**
- * Like buildCountedRecords, for a query that groups by `memberId` and reads no column of `sessions`.
+ * Like buildCountedRecords, for a query that groups by member and reads no column of `sessions`.
  * For a wide scope, scanning the index by member is faster than sorting the records, and the sessions
  * to leave out are usually fewer than those to count.
  */
@@ -95,6 +97,6 @@ export function buildCountedRecordsByMember(scope) {
   return buildClauses(
     scope,
     (sessionSql) =>
-      `FROM attendance WHERE sessionId NOT IN (SELECT id FROM sessions WHERE NOT (${sessionSql}))`,
+      `FROM attendance WHERE sessionRowId NOT IN (SELECT rowId FROM sessions WHERE NOT (${sessionSql}))`,
   );
 }

@@ -15,9 +15,10 @@ export function selectExemptions(database, memberId) {
  */
 export function selectNewlyCoveredAbsences(database, { id = null, memberId, startDate, endDate }) {
   return database.all(
-    `SELECT sessionId, memberId, reason
-     FROM attendance JOIN sessions ON sessions.id = sessionId
-     WHERE memberId = ? AND date BETWEEN ? AND ? AND attendance.status IN ${JSON_LIST}
+    `SELECT sessions.id AS sessionId, members.id AS memberId, reason
+     FROM members CROSS JOIN attendance ON memberRowId = members.rowId
+       CROSS JOIN sessions ON sessions.rowId = sessionRowId
+     WHERE members.id = ? AND date BETWEEN ? AND ? AND attendance.status IN ${JSON_LIST}
        AND NOT EXISTS (
          SELECT 1 FROM exemptions
          WHERE exemptions.id = ? AND scope = 'full' AND ${buildExemptCondition('sessions.date')}

@@ -1,4 +1,4 @@
-import { JSON_LIST } from './rows';
+import { buildRowIdLookup, MEMBER_ROW_IDS } from './conditions';
 
 const NO_LIMIT = -1;
 
@@ -8,9 +8,10 @@ export function selectMemberHistory(database, { memberId, limit = NO_LIMIT }) {
     `SELECT sessions.id, slotId, date, startTime, sessions.status AS sessionStatus,
        activities.name AS activityName, attendance.status, reason
      FROM attendance
-     JOIN sessions ON sessions.id = sessionId
+     JOIN sessions ON sessions.rowId = sessionRowId
      JOIN activities ON activities.id = activityId
-     WHERE memberId = ? ORDER BY date DESC, startTime DESC LIMIT ?`,
+     WHERE memberRowId = ${buildRowIdLookup('members', '?')}
+     ORDER BY date DESC, startTime DESC LIMIT ?`,
     [memberId, limit],
   );
 }
@@ -30,7 +31,7 @@ export function selectMemberEnrolments(database, memberId) {
 
 export async function countAttendanceRecords(database, memberIds) {
   const { recordCount } = await database.get(
-    `SELECT count(*) AS recordCount FROM attendance WHERE memberId IN ${JSON_LIST}`,
+    `SELECT count(*) AS recordCount FROM attendance WHERE memberRowId IN ${MEMBER_ROW_IDS}`,
     [JSON.stringify(memberIds)],
   );
   return recordCount;

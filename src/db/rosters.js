@@ -2,6 +2,7 @@ import {
   buildActiveMemberCondition,
   buildEnrolledCondition,
   buildExemptCondition,
+  buildRowIdLookup,
   buildStatusCountColumns,
 } from './conditions';
 
@@ -9,14 +10,15 @@ import {
 // An unfinished one is everyone marked, plus unarchived members who were added or are enrolled.
 const WITH_ROSTER = `
   WITH targets AS MATERIALIZED (
-    SELECT key AS sessionIndex, value ->> 0 AS sessionId, value ->> 1 AS slotId,
-      value ->> 2 AS date, value ->> 3 AS isFinished
+    SELECT key AS sessionIndex, ${buildRowIdLookup('sessions', 'value ->> 0')} AS sessionRowId,
+      value ->> 1 AS slotId, value ->> 2 AS date, value ->> 3 AS isFinished
     FROM json_each(?)
   ),
   roster AS (
-    SELECT targets.*, memberId, status, reason
-    FROM targets CROSS JOIN attendance USING (sessionId)
-    WHERE isFinished OR status <> 'unmarked' OR ${buildActiveMemberCondition('memberId')}
+    SELECT targets.*, members.id AS memberId, status, reason
+    FROM targets CROSS JOIN attendance USING (sessionRowId)
+      CROSS JOIN members ON members.rowId = memberRowId
+    WHERE isFinished OR status <> 'unmarked' OR ${buildActiveMemberCondition('members.id')}
     UNION ALL
     SELECT DISTINCT targets.*, memberId, 'unmarked', NULL
     FROM targets CROSS JOIN enrolments USING (slotId)
@@ -24,7 +26,8 @@ const WITH_ROSTER = `
       AND ${buildActiveMemberCondition('memberId')}
       AND NOT EXISTS (
         SELECT 1 FROM attendance
-        WHERE sessionId = targets.sessionId AND memberId = enrolments.memberId
+        WHERE sessionRowId = targets.sessionRowId
+          AND memberRowId = ${buildRowIdLookup('members', 'enrolments.memberId')}
       )
   )`;
 

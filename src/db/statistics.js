@@ -12,7 +12,7 @@ const STATUS_COUNTS = buildStatusCountColumns('attendance.status');
 const STATUS_SUMS = ATTENDANCE_STATUSES.map(
   (status) => `sum(iif(status = '${status}', recordCount, 0)) AS ${status}`,
 ).join(', ');
-const JOIN_MEMBERS = 'CROSS JOIN members ON members.id = memberId';
+const JOIN_MEMBERS = 'CROSS JOIN members ON members.rowId = memberRowId';
 const NAME_ORDER = 'sortName, members.id';
 
 // The SQL of each column that a caller can ask for.
@@ -83,10 +83,10 @@ export function selectMemberCounts(database, scope, columns) {
     sqlByColumn: MEMBER_COLUMN_SQL,
     // Grouping by status first spares each record one comparison per status.
     fromSql: `(
-      SELECT memberId, ${STATUS_SUMS} FROM (
-        SELECT memberId, attendance.status, count(*) AS recordCount ${sql}
-        GROUP BY memberId, attendance.status
-      ) GROUP BY memberId
+      SELECT memberRowId, ${STATUS_SUMS} FROM (
+        SELECT memberRowId, attendance.status, count(*) AS recordCount ${sql}
+        GROUP BY memberRowId, attendance.status
+      ) GROUP BY memberRowId
     ) ${JOIN_MEMBERS}`,
     orderSql: NAME_ORDER,
     parameters,
@@ -99,8 +99,8 @@ export function selectSessionCounts(database, scope, columns) {
   return selectCountItems(database, {
     columns,
     sqlByColumn: SESSION_COLUMN_SQL,
-    fromSql: `(SELECT sessionId, ${STATUS_COUNTS} ${sql} GROUP BY sessionId)
-      CROSS JOIN sessions ON sessions.id = sessionId`,
+    fromSql: `(SELECT sessionRowId, ${STATUS_COUNTS} ${sql} GROUP BY sessionRowId)
+      CROSS JOIN sessions ON sessions.rowId = sessionRowId`,
     orderSql: 'sessions.date, sessions.startTime, sessions.id',
     parameters,
   });
@@ -112,7 +112,7 @@ export function selectScopeMembers(database, scope, columns) {
   const entries = ['id', ...columns].map((column) => [column, MEMBER_COLUMN_SQL[column]]);
   return selectJsonItems(database, {
     itemSql: buildJsonObject(Object.fromEntries(entries)),
-    fromSql: `(SELECT *, id AS memberId FROM members) AS members WHERE ${sql}`,
+    fromSql: `(SELECT *, rowId AS memberRowId FROM members) AS members WHERE ${sql}`,
     orderSql: NAME_ORDER,
     parameters,
   });

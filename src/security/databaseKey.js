@@ -2,13 +2,17 @@ import { hkdf } from '@noble/hashes/hkdf.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 
-// A key record is `{ name, keyHex }`: the file name of the current database and its key. The key
-// store holds it as one item, so a single write replaces the whole register.
+// A key record is `{ name, keyHex, pageByteCount }`: the file name of the current database and what
+// decrypts it. The key store holds it as one item, so a single write replaces the whole register.
 
 const KEY_BYTE_COUNT = 32;
 
+// A roll rewrites one index page per member, so halving SQLCipher's default speeds up its commit.
+const PAGE_BYTE_COUNT = 2048;
+
 export async function createKeyRecord(crypto, name) {
-  return { name, keyHex: bytesToHex(await crypto.createRandomBytes(KEY_BYTE_COUNT)) };
+  const keyHex = bytesToHex(await crypto.createRandomBytes(KEY_BYTE_COUNT));
+  return { name, keyHex, pageByteCount: PAGE_BYTE_COUNT };
 }
 
 /** Resolves to null when no record is stored, and rejects when the key store is unavailable. */

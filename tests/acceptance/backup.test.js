@@ -15,7 +15,7 @@ import {
 } from '../support/securityScreens';
 import { readSharedFile } from '../support/sharedFiles';
 import { seedMembers } from '../support/testRegister';
-import { readVersionOneBackup } from '../support/versionOneFixtures';
+import { readFixtureBackup } from '../support/schemaFixtures';
 
 test('acceptance check 9: back up, erase and restore brings back every row and photo', async () => {
   const context = await createSampleContext();
@@ -51,7 +51,7 @@ test('acceptance check 10: a wrong backup password shows an error and changes no
   await renderApp(context, '/settings');
 
   await pressControl('Restore');
-  await pickBackup(context.platform, readVersionOneBackup());
+  await pickBackup(context.platform, readFixtureBackup(1));
   await submitBackupPassword('another password');
 
   expect(await screen.findByText('Backup could not be opened')).toBeOnTheScreen();

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import fs from 'node:fs';
 import { DATABASE_NAME } from '../../src/db/connection';
 import * as backupHooks from '../../src/hooks/backup';
+import { readKeyRecord } from '../../src/security/databaseKey';
 import { createBackupBytes, createSampleContext } from '../support/backups';
 import { registerCleanup } from '../support/cleanup';
 import { pressControl, renderApp } from '../support/renderApp';
@@ -9,7 +10,6 @@ import { submitErase, submitRestore } from '../support/securityScreens';
 
 jest.mock('../../src/config/backup', () => require('../support/quickBackupConfig'));
 
-const PAGE_BYTE_COUNT = 4096;
 const RECOVERY_TITLE = 'Your register could not be opened';
 
 /** Closes the register and flips one bit in the first page of `table`. */
@@ -20,7 +20,8 @@ async function corruptTable({ database, platform }, table) {
   await database.close();
   const databasePath = platform.sqlite.getPath(DATABASE_NAME);
   const bytes = fs.readFileSync(databasePath);
-  bytes[(rootpage - 1) * PAGE_BYTE_COUNT] ^= 1;
+  const { pageByteCount } = await readKeyRecord(platform.keyStore);
+  bytes[(rootpage - 1) * pageByteCount] ^= 1;
   fs.writeFileSync(databasePath, bytes);
 }
 

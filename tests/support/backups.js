@@ -5,7 +5,7 @@ import { openBackup } from '../../src/services/backup/backupFile';
 import { readPhoto, writePhoto } from '../../src/services/members/photos';
 import { openRegister } from '../../src/services/register';
 import { restoreBackup } from '../../src/services/backup/restore';
-import sampleContents from '../fixtures/version-1/contents.json';
+import sampleContents from '../fixtures/contents.json';
 import { writeTemporaryFile } from './node/files';
 import { readSharedFile } from './sharedFiles';
 import { createTestContext } from './testRegister';

@@ -51,11 +51,11 @@ test('holds neither the passcode nor the entitlement', async () => {
 
 test('holds the id of a member once, however many rows refer to it', async () => {
   const context = await createSampleContext();
-  const { attendance } = await readContents(context);
+  const { enrolments } = await readContents(context);
 
   const text = decryptText(await createBackupBytes(context));
 
-  expect(text.match(new RegExp(attendance[0].memberId, 'g'))).toHaveLength(1);
+  expect(text.match(new RegExp(enrolments[0].memberId, 'g'))).toHaveLength(1);
 });
 
 test.each(['1234567', 'e\u0301'.repeat(7), '🥋'.repeat(7)])(

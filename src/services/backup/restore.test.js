@@ -78,7 +78,7 @@ test('restores several batches of members on a new device in free mode', async (
     INSERT INTO members (id, firstName, lastName, createdAt, updatedAt, sortName, searchText)
     SELECT 'id' || n, 'Pupil', 'N' || n, '', '', '', '' FROM numbers;
     INSERT OR IGNORE INTO attendance
-    SELECT sessions.id, members.id, 'late', lastName, '' FROM sessions, members;`);
+    SELECT sessions.rowId, members.rowId, 'late', lastName, '' FROM sessions, members;`);
   const newDevice = await createTestContext({ isSubscribed: false });
 
   const restored = await restoreBytes(newDevice, await createBackupBytes(context));

@@ -9,6 +9,7 @@ import {
   seedExemption,
   seedFinishedRoll,
 } from '../../../tests/support/testRegister';
+import { upsertAttendance } from '../../db/attendance';
 import { insertRows } from '../../db/rows';
 import { addDays, listDates } from '../../utils/dates';
 import { exportAllData } from './dataExport';
@@ -105,9 +106,8 @@ test('writes attendance in date order across batches, and reports progress', asy
     'sessions',
     dates.map((date, index) => ({ ...session, id: `s${index}`, date })),
   );
-  await insertRows(
+  await upsertAttendance(
     context.database,
-    'attendance',
     dates.map((_, index) => ({ ...record, sessionId: `s${index}` })),
   );
   const onProgress = jest.fn();

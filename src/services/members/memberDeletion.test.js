@@ -40,11 +40,21 @@ test('leaves the id and name of the member in no table', async () => {
   const fixture = await createCompleteMemberFixture();
   const pattern = new RegExp(`${fixture.memberId}|Chevalier`, 'i');
   await seedReportPreset(fixture.context, 'Jade Chevalier', fixture.memberId);
-  expect(await findTablesMatching(fixture.context, pattern)).toHaveLength(8);
+  expect(await findTablesMatching(fixture.context, pattern)).toHaveLength(7);
 
   await deleteMember(fixture);
 
   expect(await findTablesMatching(fixture.context, pattern)).toEqual([]);
+});
+
+test('deletes the attendance records of the member', async () => {
+  const fixture = await createCompleteMemberFixture();
+  const selectRecords = () => fixture.context.database.all('SELECT * FROM attendance');
+  const recordCount = (await selectRecords()).length;
+
+  await deleteMember(fixture);
+
+  expect(await selectRecords()).toHaveLength(recordCount - 2);
 });
 
 test('keeps the history and report presets of other members', async () => {

@@ -1,9 +1,9 @@
-import { selectRecordsBySession } from '../../db/attendance';
 import { selectFilterOptions } from '../../db/filterOptions';
 import { selectRegisterMembers } from '../../db/registerGrid';
 import { selectMemberCounts, selectSessionCounts } from '../../db/statistics';
 import { sumStatusCounts } from '../../utils/statusCounts';
 import { createClassNotFoundError } from '../classes/classes';
+import { readRecordRowBatches } from '../export/recordRows';
 import { getElapsedRange } from './statistics';
 import { listSessions } from '../sessions/timetable';
 
@@ -20,15 +20,16 @@ async function readMemberRows(reader, scope, countedSessions) {
     date: scope.endDate,
     memberIds: counts.map(({ id }) => id),
   });
-  const rowsById = new Map(members.map((member) => [member.id, { ...member, statusByDate: {} }]));
-  const sessionIds = countedSessions.map(({ id }) => id);
-  const recordsBySession = await selectRecordsBySession(reader, sessionIds);
-  for (const { id, date } of countedSessions) {
-    for (const { memberId, status } of recordsBySession.get(id)) {
-      rowsById.get(memberId).statusByDate[date] = status;
-    }
+  const rows = members.map((member) => ({ ...member, statusByDate: {} }));
+  const markBatches = readRecordRowBatches(reader, {
+    sessions: countedSessions,
+    members: rows,
+    buildRow: ({ date }, row, { status }) => ({ row, date, status }),
+  });
+  for await (const marks of markBatches) {
+    for (const { row, date, status } of marks) row.statusByDate[date] = status;
   }
-  return attachCounts([...rowsById.values()], counts);
+  return attachCounts(rows, counts);
 }
 
 /**

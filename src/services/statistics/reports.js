@@ -61,6 +61,7 @@ export async function exportReport(context, { report, language, onProgress }) {
       throw new AppError('stats.errors.emptyReport', 'report.filters select no attendance record');
     }
     await writeCsv({ language, header, rowBatches }, writeBytes);
+    await onProgress?.(1);
   }
 
   const fileName = await buildFileName(context, query, translator);

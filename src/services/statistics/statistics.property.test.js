@@ -3,6 +3,7 @@ import { seedGroup } from '../../../tests/support/attendanceHistory';
 import { createTestContext, generateNames, seedClass } from '../../../tests/support/testRegister';
 import { ATTENDANCE_STATUSES } from '../../config/attendance';
 import { MIN_ABSENCE_STREAK } from '../../config/reports';
+import { upsertAttendance } from '../../db/attendance';
 import { insertRows, updateRow } from '../../db/rows';
 import { selectScopeMembers, selectSessionCounts } from '../../db/statistics';
 import { addDays } from '../../utils/dates';
@@ -89,7 +90,7 @@ async function storeSessions({ context, classes, memberIds }, generatedSessions)
   await context.database.transaction(async (transaction) => {
     await transaction.run('DELETE FROM sessions');
     await insertRows(transaction, 'sessions', sessions);
-    await insertRows(transaction, 'attendance', rows);
+    await upsertAttendance(transaction, rows);
   });
   return records;
 }

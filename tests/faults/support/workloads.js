@@ -26,7 +26,7 @@ function createMarkingSteps(_context, { sessionKey, memberIds }) {
     input: { sessionKey, marks: ids.map((memberId) => ({ memberId, status })) },
   });
   return [
-    ...memberIds.slice(0, 5).map((memberId) => createStep([memberId], 'late')),
+    ...memberIds.slice(0, 10).map((memberId) => createStep([memberId], 'late')),
     createStep(memberIds, 'present'),
     createStep(memberIds.slice(5), 'unmarked'),
   ];
