@@ -1,4 +1,3 @@
-import { memoizeByKey } from '../utils/collections';
 import { escapeFormula } from './cellEscapes';
 
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -21,9 +20,17 @@ function formatCell(value, dialect) {
 /** Formats `rows`, each an array of text, numbers and null, as CSV lines. */
 export function formatCsvRows(rows, language) {
   const dialect = DIALECTS[language];
-  // Attendance rows repeat a few dates, names and statuses.
-  const formatValue = memoizeByKey((value) => formatCell(value, dialect));
-  return rows.map((row) => row.map(formatValue).join(dialect.separator) + LINE_ENDING).join('');
+  const lines = [];
+  let previous = { row: [], cells: [] };
+  for (const row of rows) {
+    // The rows of one session repeat most of their values.
+    const cells = row.map((value, index) =>
+      value === previous.row[index] ? previous.cells[index] : formatCell(value, dialect),
+    );
+    lines.push(cells.join(dialect.separator) + LINE_ENDING);
+    previous = { row, cells };
+  }
+  return lines.join('');
 }
 
 /**

@@ -29,3 +29,7 @@ test('writes a byte order mark and the header, then each batch', async () => {
 
   expect(chunks).toEqual(['\uFEFFé\r\n', '1\r\n2\r\n', '3\r\n']);
 });
+
+test('escapes a value that repeats the row above', () => {
+  expect(formatCsvRows([['=1'], ['=1'], ['2']], 'en')).toBe("'=1\r\n'=1\r\n2\r\n");
+});

@@ -1,11 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { selectFullMembers } from '../../src/db/fullMembers';
 import { listMembers } from '../../src/services/members/members';
 import { pressControl, renderApp, typeText } from '../support/renderApp';
 import { createWorkbook, importLines, readRosterFixture } from '../support/rosters';
 import { failStatements } from '../support/statements';
 import { createFreeContext } from '../support/subscription';
-import { createClassFixture, createTestContext } from '../support/testRegister';
+import { createClassFixture, createTestContext, generateNames } from '../support/testRegister';
 
 const readMembers = ({ database }) => selectFullMembers(database);
 
@@ -149,4 +149,21 @@ test('stays on the preview when the write fails', async () => {
 
   expect(await screen.findByText(/^That did not go through/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Import 1 member' })).toBeEnabled();
+});
+
+test('adds nobody when a slow import is cancelled', async () => {
+  const rows = generateNames(600).map((name) => name.replace(' ', ','));
+  const context = await previewFile(['firstName,lastName', ...rows].join('\n'));
+  const importButton = await screen.findByRole('button', { name: 'Import 600 members' });
+  context.platform.sqlite.onStatement = () => jest.setSystemTime(Date.now() + 100);
+  // Each step runs to the next point at which the import waits for its progress to be painted.
+  await act(async () => {
+    fireEvent.press(importButton);
+  });
+  await act(async () => jest.runOnlyPendingTimers());
+
+  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+
+  expect(await screen.findByRole('button', { name: 'Import 600 members' })).toBeEnabled();
+  expect(await readMembers(context)).toEqual([]);
 });

@@ -19,9 +19,17 @@ import { SectionedList } from './SectionedList';
 import { SourceErrorNotice } from './SourceErrorNotice';
 
 /** `progress` replaces the Import button while a changed choice is being applied. */
-function Preview({ source: { fileName, sheets }, progress, onImported, onBack, ...draftInput }) {
+function Preview({
+  source: { fileName, sheets },
+  parsing,
+  baseline,
+  progress,
+  initialSlotId,
+  onImported,
+  onBack,
+}) {
   const { t } = useTranslation();
-  const draft = useImportDraft(draftInput);
+  const draft = useImportDraft({ parsing, baseline, initialSlotId });
   const [selectedColumn, setSelectedColumn] = useState(null);
   const { roster, plan } = draft;
   const skippedCount = plan.skippedRows.length;

@@ -51,7 +51,11 @@ async function writePeople(context, transaction, people, onProgress) {
   const { createId } = context.platform.crypto;
   const timestamp = getTimestamp(context);
   const { categoryIds, groupIds } = await resolveLabels(context, transaction, people);
-  const idByPerson = new Map(people.map((person) => [person, person.stored?.id ?? createId()]));
+  // In ascending order, each chunk touches only its own share of the pages of every index by id.
+  const newIds = people.map(() => createId()).sort();
+  const idByPerson = new Map(
+    people.map((person, index) => [person, person.stored?.id ?? newIds[index]]),
+  );
 
   function toMember(person) {
     const { member } = person;
@@ -111,6 +115,7 @@ export function importRoster(
       const enrolment = { slotIds: [slotId], memberIds, isOverCapacityConfirmed };
       await writeEnrolments(context, transaction, enrolment);
     }
+    await onProgress?.(1);
 
     return {
       addedCount: plan.newRows.length,

@@ -179,3 +179,25 @@ test('uses one commit and no statement per row', async () => {
   expect(countCommits(statements)).toBe(1);
   expect(statements.length).toBeLessThan(20);
 });
+
+describe('a list longer than one chunk', () => {
+  const lines = ['firstName,lastName', ...generateNames(600).map((name) => name.replace(' ', ','))];
+
+  test('is imported whole', async () => {
+    const context = await createTestContext();
+
+    await importLines(context, lines);
+
+    expect(await readMembers(context)).toHaveLength(600);
+  });
+
+  test('adds nobody when onProgress cancels after the first chunk', async () => {
+    const context = await createTestContext();
+    function onProgress(fraction) {
+      if (fraction > 0) throw new Error('cancelled');
+    }
+
+    await expect(importLines(context, lines, { onProgress })).rejects.toThrow('cancelled');
+    expect(await readMembers(context)).toEqual([]);
+  });
+});

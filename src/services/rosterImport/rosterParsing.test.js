@@ -167,3 +167,11 @@ describe('rows left out', () => {
     await fc.assert(property, { seed: 7, numRuns: 100 });
   });
 });
+
+test('reports its progress through a long list', async () => {
+  const onProgress = jest.fn();
+
+  await parseLines(['Nom;Prénom', ...Array(500).fill('Roux;Adam')], { onProgress });
+
+  expect(onProgress.mock.calls.flat()).toEqual([0, 0.5]);
+});
