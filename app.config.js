@@ -36,6 +36,7 @@ module.exports = {
     predictiveBackGestureEnabled: false,
     blockedPermissions: blockedPermissions.map((name) => `android.permission.${name}`),
   },
+  experiments: { reactCompiler: true },
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-sqlite', { useSQLCipher: true, enableFTS: false }],

@@ -15,9 +15,17 @@ const nodeProject = {
 };
 
 function createNativeProject(platformName, directories) {
+  const caller = {
+    name: 'metro',
+    bundler: 'jest',
+    platform: platformName,
+    supportsReactCompiler: true,
+  };
   return {
     displayName: platformName,
     preset: `jest-expo/${platformName}`,
+    // The preset's own transform, plus React Compiler, so that tests run the code that ships.
+    transform: { '\\.[jt]sx?$': ['babel-jest', { caller }] },
     resolver: 'react-native-worklets/jest/resolver.js',
     testMatch: directories.map((directory) => `<rootDir>/${directory}/**/*.test.js`),
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>

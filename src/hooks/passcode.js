@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useReducer } from 'react';
+import { useCallback, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import {
   calculateLockoutSeconds,
   recordPasscodeOffer,
@@ -32,17 +32,16 @@ export function useRemovePasscode() {
 /** Returns the seconds until `lockoutEndsAt`, and re-renders its caller until they reach 0. */
 export function useLockoutSeconds(lockoutEndsAt) {
   const { clock } = usePlatform();
-  const [, forceRender] = useReducer((renderCount) => renderCount + 1, 0);
-  const lockoutSeconds = calculateLockoutSeconds(lockoutEndsAt, clock.getNow());
-  const isLockedOut = lockoutSeconds > 0;
-
-  useEffect(() => {
-    if (!isLockedOut) return undefined;
-    const intervalId = setInterval(forceRender, COUNTDOWN_INTERVAL_MS);
-    return () => clearInterval(intervalId);
-  }, [isLockedOut]);
-
-  return lockoutSeconds;
+  const subscribe = useCallback(
+    (onChange) => {
+      const intervalId = lockoutEndsAt && setInterval(onChange, COUNTDOWN_INTERVAL_MS);
+      return () => clearInterval(intervalId);
+    },
+    [lockoutEndsAt],
+  );
+  return useSyncExternalStore(subscribe, () =>
+    calculateLockoutSeconds(lockoutEndsAt, clock.getNow()),
+  );
 }
 
 /** Offers a passcode at first launch, and records that the leader has answered. */

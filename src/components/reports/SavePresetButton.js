@@ -14,11 +14,11 @@ export function SavePresetButton() {
   const updatePreset = useUpdatePreset();
   const [isNaming, setIsNaming] = useState(false);
 
-  function askSaveMode() {
+  function askSaveMode({ name }) {
     return showDialog({
       icon: 'bookmark',
       accent: 'sky',
-      title: t('stats.presets.updateTitle', { name: sourcePreset.name }),
+      title: t('stats.presets.updateTitle', { name }),
       message: t('stats.presets.updateMessage'),
       actions: [
         { label: t('stats.presets.update'), value: 'update', variant: 'primary' },
@@ -29,7 +29,7 @@ export function SavePresetButton() {
   }
 
   async function saveDraft() {
-    const mode = sourcePreset ? await askSaveMode() : 'create';
+    const mode = sourcePreset ? await askSaveMode(sourcePreset) : 'create';
     if (mode === 'create') setIsNaming(true);
     if (mode === 'update') await updatePreset();
   }

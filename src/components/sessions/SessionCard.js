@@ -14,7 +14,7 @@ function describeHeadcount(t, { rollStatus, memberCount, countsByStatus }) {
 }
 
 /** `session` is a summary from listSessionSummaries. `title` replaces the activity's name. */
-export function SessionCard({ session, title = session.activityName, isSelected, onPress }) {
+export function SessionCard({ session, title, isSelected, onPress }) {
   const { t } = useTranslation();
   const times = (
     <View>
@@ -36,7 +36,7 @@ export function SessionCard({ session, title = session.activityName, isSelected,
     >
       <ListRow
         leading={times}
-        title={title}
+        title={title ?? session.activityName}
         titleWeight="semibold"
         subtitle={joinDetails(
           session.slotId === null && t('calendar.oneOff.label'),
