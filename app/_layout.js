@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { useDateChangeInvalidation } from '../src/hooks/clock';
 import { usePasscodeOffer } from '../src/hooks/passcode';
+import { useRefetchOnNavigation } from '../src/hooks/services';
 import { useRestartRedirect } from '../src/hooks/startup';
 import { useEntitlementCheck } from '../src/hooks/subscription';
 import { useTheme } from '../src/hooks/theme';
@@ -14,6 +15,7 @@ export default function RootLayout() {
   usePasscodeOffer();
   useEntitlementCheck();
   useDateChangeInvalidation();
+  useRefetchOnNavigation();
 
   // No route may use a native modal presentation, which would draw above the lock.
   return (

@@ -13,9 +13,16 @@ import { BackHandler, Platform } from 'react-native';
 /** Set inside the detail pane of a SplitView, to `{ onClose, isBesideList }`. */
 export const DetailPaneContext = createContext(null);
 
-/** Like useIsFocused, but also usable outside a screen, where it is always true. */
+/** Returns a function that tells whether the caller's screen is focused. True outside a screen. */
+export function useFocusCheck() {
+  const navigation = useContext(NavigationContext);
+  return () => navigation?.isFocused() ?? true;
+}
+
+/** Like useFocusCheck, but returns the value and re-renders the caller when it changes. */
 export function useIsScreenFocused() {
   const navigation = useContext(NavigationContext);
+  const isFocused = useFocusCheck();
   const subscribe = useCallback(
     (onChange) => {
       const unsubscribers = ['focus', 'blur'].map((type) =>
@@ -25,7 +32,7 @@ export function useIsScreenFocused() {
     },
     [navigation],
   );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+  return useSyncExternalStore(subscribe, isFocused);
 }
 
 function navigateBack() {

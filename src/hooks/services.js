@@ -6,11 +6,12 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { createContext, useCallback, useContext } from 'react';
+import { useNavigationContainerRef } from 'expo-router';
+import { createContext, useCallback, useContext, useEffect } from 'react';
 import { getErrorMessage } from '../i18n/errorMessages';
 import { showToast } from '../store/toastSlice';
 import { AppError } from '../utils/AppError';
-import { useIsScreenFocused } from './navigation';
+import { useFocusCheck } from './navigation';
 
 /** Holds the first parameter of every service: `{ platform, database, photoKey }`. */
 export const ServiceContext = createContext(null);
@@ -60,13 +61,26 @@ export function createQueryClient({ platform, store }) {
  */
 export function useServiceQuery(name, service, input, { enabled = true, ...options } = {}) {
   const context = useServiceContext();
-  const isFocused = useIsScreenFocused();
+  const isFocused = useFocusCheck();
   return useQuery({
     queryKey: [name, input],
     queryFn: () => service(context, input),
+    // A function, so that covering a screen does not re-render it.
     enabled: enabled && isFocused,
     ...options,
   });
+}
+
+/** Loads, after each navigation, what the focused screen could not load while it was covered. */
+export function useRefetchOnNavigation() {
+  const queryClient = useQueryClient();
+  const navigationRef = useNavigationContainerRef();
+  useEffect(() => {
+    const filters = { type: 'active', predicate: (query) => query.isStaleByTime(Infinity) };
+    return navigationRef.addListener('state', () =>
+      queryClient.refetchQueries(filters, { cancelRefetch: false }),
+    );
+  }, [queryClient, navigationRef]);
 }
 
 /**
