@@ -9,12 +9,6 @@ export function useTheme() {
   return useContext(ThemeContext);
 }
 
-/** Resolves a colour token, or an accent's name to that accent's foreground. */
-export function useColour(name) {
-  const { colours, accents } = useTheme();
-  return colours[name] ?? accents[name].foreground;
-}
-
 /** Returns a hook that gives the style sheet `buildStyles(theme)` for the current theme. */
 export function createStyleHook(buildStyles) {
   const lightStyles = StyleSheet.create(buildStyles(LIGHT_THEME));
@@ -22,6 +16,23 @@ export function createStyleHook(buildStyles) {
   return function useStyles() {
     return useTheme().isDark ? darkStyles : lightStyles;
   };
+}
+
+const useTextColourStyles = createStyleHook(({ colours, accents }) => {
+  const foregrounds = Object.entries(accents).map(([name, accent]) => [name, accent.foreground]);
+  return Object.fromEntries(
+    [...foregrounds, ...Object.entries(colours)].map(([name, color]) => [name, { color }]),
+  );
+});
+
+/** Returns the style `{ color }` for a colour token, or for the foreground of an accent's name. */
+export function useTextColourStyle(name) {
+  return useTextColourStyles()[name];
+}
+
+/** Like useTextColourStyle, for a prop that takes the colour itself. */
+export function useColour(name) {
+  return useTextColourStyle(name).color;
 }
 
 export function useLayout() {

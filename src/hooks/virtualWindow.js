@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 const OVERSCAN_COUNT = 4;
 
@@ -8,10 +8,12 @@ const OVERSCAN_COUNT = 4;
  */
 export function useVirtualWindow({ items, itemSize, viewportSize, initialIndex = 0 }) {
   const [scrollIndex, setScrollIndex] = useState(initialIndex);
+  // The first render mounts only what is visible.
+  const overscanCount = useDeferredValue(OVERSCAN_COUNT, 0);
   const viewportCount = Math.ceil(viewportSize / itemSize);
   const firstIndex = Math.min(scrollIndex, items.length - viewportCount);
-  const startIndex = Math.max(0, firstIndex - OVERSCAN_COUNT);
-  const endIndex = firstIndex + viewportCount + OVERSCAN_COUNT;
+  const startIndex = Math.max(0, firstIndex - overscanCount);
+  const endIndex = firstIndex + viewportCount + overscanCount;
   return {
     visibleItems: items.slice(startIndex, endIndex),
     offset: startIndex * itemSize,

@@ -2,13 +2,15 @@ import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { fr as frFR } from 'date-fns/locale/fr';
 import { I18n } from 'i18n-js';
-import { addDays, getYear, parseDate, WEEKDAYS } from '../utils/dates';
+import { memoizeByKey } from '../utils/collections';
+import { getYear, listDates, parseDate } from '../utils/dates';
 import { capitalizeText } from '../utils/text';
 import { en } from './locales/en';
 import { fr } from './locales/fr';
 
 const DATE_LOCALES = { en: enGB, fr: frFR };
-const REFERENCE_SUNDAY = '2023-12-31';
+// Monday to Sunday.
+const REFERENCE_WEEK = listDates({ startDate: '2024-01-01', endDate: '2024-01-07' });
 
 export const LANGUAGES = ['en', 'fr'];
 
@@ -27,24 +29,23 @@ export function createTranslator(language) {
   // French uses the singular for 0 as well as 1.
   i18n.pluralization.register('fr', (_i18n, count) => [count < 2 ? 'one' : 'other']);
 
-  const t = (key, params) => i18n.t(key, params);
+  // Lists and calendars ask for the same few texts and dates in every row.
+  const getPlainText = memoizeByKey((key) => i18n.t(key));
+  const getDateFormatter = memoizeByKey((style) => {
+    const pattern = getPlainText(`common.dateFormats.${style}`);
+    return memoizeByKey((date) =>
+      format(parseDate(date), pattern, { locale: DATE_LOCALES[language] }),
+    );
+  });
+
+  const t = (key, params) => (params ? i18n.t(key, params) : getPlainText(key));
 
   /** `style` is a key of `common.dateFormats`. */
-  const formatDate = (date, style = 'medium') =>
-    format(parseDate(date), t(`common.dateFormats.${style}`), { locale: DATE_LOCALES[language] });
-
-  // Formatted once, since a list of classes names a weekday for each class at every render.
-  const listWeekdayNames = (style) =>
-    WEEKDAYS.map((weekday) =>
-      capitalizeText(formatDate(addDays(REFERENCE_SUNDAY, weekday), style)),
-    );
-  const weekdayNamesByStyle = {
-    weekday: listWeekdayNames('weekday'),
-    weekdayShort: listWeekdayNames('weekdayShort'),
-  };
+  const formatDate = (date, style = 'medium') => getDateFormatter(style)(date);
 
   /** `style` is weekday or weekdayShort. */
-  const formatWeekday = (weekday, style = 'weekday') => weekdayNamesByStyle[style][weekday - 1];
+  const formatWeekday = (weekday, style = 'weekday') =>
+    capitalizeText(formatDate(REFERENCE_WEEK[weekday - 1], style));
 
   return {
     language,

@@ -9,6 +9,7 @@ import { MemberName } from '../members/MemberName';
 import { Avatar } from '../ui/Avatar';
 import { ListRow } from '../ui/ListRow';
 import { OptionSheet } from '../ui/OptionSheet';
+import { QueryState } from '../ui/QueryState';
 import { RowList } from '../ui/RowList';
 import { Section } from '../ui/Section';
 import { RateBar } from './RateBar';
@@ -29,19 +30,20 @@ function MemberRateRow({ member, order }) {
       leading={<Avatar member={member} size={36} />}
       title={<MemberName member={member} />}
       subtitle={subtitle}
-      trailing={<RateBar key={member.id} percentage={rate.percentage} />}
+      trailing={<RateBar percentage={rate.percentage} />}
       hasChevron={false}
       onPress={() => router.navigate(`/members/${member.id}`)}
     />
   );
 }
 
-/** The sortable, virtualised table of `members`. `header` scrolls with it. */
-export function MemberTable({ members, header }) {
+/** The sortable, virtualised table of the report's members. `header` scrolls with it. */
+export function MemberTable({ reportQuery, header }) {
   const { t } = useTranslation();
   const [order, setOrder] = useState('lowestRate');
   const [isSortOpen, setIsSortOpen] = useState(false);
-  const sortedMembers = useMemo(() => sortByAttendance(members, order), [members, order]);
+  const members = reportQuery.data?.members;
+  const sortedMembers = useMemo(() => sortByAttendance(members ?? [], order), [members, order]);
   const formatOrder = (name) => t(`stats.members.orders.${name}`);
   const sortAction = {
     label: formatOrder(order),
@@ -54,6 +56,7 @@ export function MemberTable({ members, header }) {
       <RowList
         items={sortedMembers}
         renderRow={(member) => <MemberRateRow member={member} order={order} />}
+        ListEmptyComponent={<QueryState query={reportQuery}>{() => null}</QueryState>}
         ListHeaderComponent={
           <View style={styles.header}>
             {header}

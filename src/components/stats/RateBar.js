@@ -20,7 +20,7 @@ export function RateBar({ percentage }) {
   return (
     <View style={isNarrow ? styles.stacked : styles.inline}>
       <View aria-hidden style={styles.bar}>
-        <ProgressBar segments={segments} total={100} />
+        <ProgressBar segments={segments} total={100} isAnimated={false} />
       </View>
       <Text weight="semibold" align="right" style={styles.figure}>
         {formatPercentage(percentage)}

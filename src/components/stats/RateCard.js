@@ -6,7 +6,7 @@ import { Text } from '../ui/Text';
 import { StatusTiles } from './StatusTiles';
 import { Trend } from './Trend';
 
-export function RateCard({ countsByStatus, breakdown: { rollCount, trend } }) {
+export function RateCard({ breakdown: { rollCount, countsByStatus, trend } }) {
   const { t, formatPercentage } = useTranslation();
   const rate = calculateAttendanceRate(countsByStatus);
   const rateText = formatPercentage(rate.percentage);

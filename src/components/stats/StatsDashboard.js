@@ -9,12 +9,12 @@ import { RateCard } from './RateCard';
 import { UncountedRollsCard } from './UncountedRollsCard';
 
 /** The overview, then the member table; side by side in a wide window. `children` follow the rate. */
-export function StatsDashboard({ scope, report, breakdown, children }) {
+export function StatsDashboard({ scope, breakdown, reportQuery, children }) {
   const { isSplit } = useLayout();
   const overview = (
     <View style={styles.overview}>
       <DeletedFilterNotices />
-      <RateCard countsByStatus={report.countsByStatus} breakdown={breakdown} />
+      <RateCard breakdown={breakdown} />
       {children}
       <UncountedRollsCard scope={scope} />
       <AbsenceStreaks scope={scope} />
@@ -29,7 +29,7 @@ export function StatsDashboard({ scope, report, breakdown, children }) {
         </ScrollView>
       )}
       <View style={styles.pane}>
-        <MemberTable members={report.members} header={!isSplit && overview} />
+        <MemberTable reportQuery={reportQuery} header={!isSplit && overview} />
       </View>
     </View>
   );

@@ -55,10 +55,11 @@ export function StatsScreen() {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
   const scope = useReportScope();
-  const reportQuery = useAttendanceReport(scope);
+  // Queries complete in order, so the overview appears without waiting for the member table.
   const breakdownQuery = useAttendanceBreakdown(scope);
+  const reportQuery = useAttendanceReport(scope);
   const exportJob = useReportExport();
-  const hasRecords = reportQuery.data?.members.length > 0;
+  const hasRecords = breakdownQuery.data?.rollCount > 0;
 
   const actions = hasRecords && (
     <ExportActions exportJob={exportJob} hasRowTypeHint>
@@ -70,11 +71,11 @@ export function StatsScreen() {
     </ExportActions>
   );
 
-  function renderBody(report, breakdown) {
+  function renderBody(breakdown) {
     if (!hasRecords) return <EmptyStats scope={scope} />;
     // A phone in landscape has no height to spare for a footer.
     return (
-      <StatsDashboard scope={scope} report={report} breakdown={breakdown}>
+      <StatsDashboard scope={scope} reportQuery={reportQuery} breakdown={breakdown}>
         {isCompact && actions}
       </StatsDashboard>
     );
@@ -87,12 +88,8 @@ export function StatsScreen() {
       header={<StatsHeader scope={scope} firstSlotId={breakdownQuery.data?.classes[0]?.slotId} />}
       footer={!isCompact && actions}
     >
-      <QueryState query={reportQuery} hasMargin>
-        {(report) => (
-          <QueryState query={breakdownQuery} hasMargin>
-            {(breakdown) => renderBody(report, breakdown)}
-          </QueryState>
-        )}
+      <QueryState query={breakdownQuery} hasMargin>
+        {renderBody}
       </QueryState>
     </Screen>
   );

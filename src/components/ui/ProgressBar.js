@@ -4,11 +4,15 @@ import { createStyleHook, useTheme } from '../../hooks/theme';
 import { useTransitionStyle } from '../../hooks/transition';
 import { RADII } from '../../theme/metrics';
 
-/** `segments` are `{ accent, value }`, drawn in order as shares of `total`. */
-export function ProgressBar({ label, segments, total }) {
+/**
+ * `segments` are `{ accent, value }`, drawn in order as shares of `total`. Turn `isAnimated` off in
+ * a list, since an animated view is slow to mount.
+ */
+export function ProgressBar({ label, segments, total, isAnimated = true }) {
   const styles = useStyles();
   const { accents } = useTheme();
   const transition = useTransitionStyle('width');
+  const Segment = isAnimated ? Animated.View : View;
   const sum = segments.reduce((subtotal, segment) => subtotal + segment.value, 0);
   const scale = Math.max(total, sum) || 1;
   return (
@@ -22,10 +26,10 @@ export function ProgressBar({ label, segments, total }) {
       style={styles.track}
     >
       {segments.map(({ accent, value }) => (
-        <Animated.View
+        <Segment
           key={accent}
           style={[
-            transition,
+            isAnimated && transition,
             { width: `${(100 * value) / scale}%`, backgroundColor: accents[accent].edge },
           ]}
         />

@@ -9,6 +9,9 @@ const NO_SCROLL_ANCHOR = { disabled: true };
 // How many points of rows stay mounted beyond each edge of the list.
 const DRAW_DISTANCE = 250;
 
+// By default the first rows are mounted and measured two at a time.
+const FIRST_BATCH = { initialDrawBatchSize: 12 };
+
 const getItemId = (item) => item.id;
 
 /** A FlashList with the screen margin, for a Screen whose `isScrollable` is off. */
@@ -17,6 +20,7 @@ export function VirtualList(props) {
     <FlashList
       keyExtractor={getItemId}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_BATCH}
       contentContainerStyle={props.data.length > 0 ? styles.content : styles.emptyContent}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
