@@ -17,6 +17,8 @@ export function createBrowserAdapters({ biometrics, camera }) {
   HTMLInputElement.prototype.getScrollableNode = function getScrollableNode() {
     return this;
   };
+  // scrypt would yield through this, ahead of React's renders. Without it, it uses a timer as on a phone.
+  delete globalThis.Scheduler?.prototype.yield;
   preserveCoveredScreenLayout();
 
   return {
