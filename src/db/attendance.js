@@ -82,13 +82,13 @@ export async function createRecordSelector(database, memberIds) {
 
   function parseRecords(json) {
     return JSON.parse(json)
-      .filter(([memberRowId]) => indexByRowId.has(memberRowId))
-      .map(([memberRowId, status, reason, markedAt]) => ({
-        memberIndex: indexByRowId.get(memberRowId),
-        status,
-        reason,
-        markedAt,
+      .map((values) => ({
+        memberIndex: indexByRowId.get(values[0]),
+        status: values[1],
+        reason: values[2],
+        markedAt: values[3],
       }))
+      .filter((record) => record.memberIndex !== undefined)
       .sort((first, second) => first.memberIndex - second.memberIndex);
   }
 

@@ -23,6 +23,8 @@ const MEMBER_CONDITIONS = {
 
 const LONG_PERIOD_DAYS = 183;
 
+const buildSessionList = (conditionSql) => `(SELECT rowId FROM sessions WHERE ${conditionSql})`;
+
 function buildCondition(baseSql, conditions, scope) {
   const keys = Object.keys(conditions).filter((key) => scope[key]);
   return {
@@ -53,10 +55,13 @@ function isMemberScope(scope) {
   return Boolean(scope.memberId || scope.memberIds);
 }
 
-/** Returns whether `scope` covers every class over a long period. */
-export function isWideScope({ activityId, slotId, startDate, endDate }) {
-  if (activityId || slotId) return false;
+function isLongPeriod({ startDate, endDate }) {
   return !startDate || !endDate || countDaysBetween(startDate, endDate) > LONG_PERIOD_DAYS;
+}
+
+/** Returns whether `scope` covers every class over a long period. */
+export function isWideScope(scope) {
+  return !scope.activityId && !scope.slotId && isLongPeriod(scope);
 }
 
 /**
@@ -82,21 +87,30 @@ export function buildCountedRecordsBySession(scope) {
   if (isMemberScope(scope)) return buildCountedRecords(scope);
   return buildClauses(
     scope,
-    (sessionSql) =>
-      `FROM attendance WHERE sessionRowId IN (SELECT rowId FROM sessions WHERE ${sessionSql})`,
+    (sessionSql) => `FROM attendance WHERE sessionRowId IN ${buildSessionList(sessionSql)}`,
   );
 }
 
 /**
  * Like buildCountedRecords, for a query that groups by member and reads no column of `sessions`.
- * For a wide scope, scanning the index by member is faster than sorting the records, and the sessions
- * to leave out are usually fewer than those to count.
+ * Over a long period, reading whole histories from the index by member is faster than sorting.
  */
 export function buildCountedRecordsByMember(scope) {
-  if (!isWideScope(scope)) return buildCountedRecordsBySession(scope);
-  return buildClauses(
+  const records = buildCountedRecordsBySession(scope);
+  if (isMemberScope(scope) || !isLongPeriod(scope)) return records;
+  if (isWideScope(scope)) {
+    return buildClauses(
+      scope,
+      (sessionSql) =>
+        `FROM attendance WHERE sessionRowId NOT IN ${buildSessionList(`NOT (${sessionSql})`)}`,
+    );
+  }
+  const { sql, parameters } = buildClauses(
     scope,
-    (sessionSql) =>
-      `FROM attendance WHERE sessionRowId NOT IN (SELECT rowId FROM sessions WHERE NOT (${sessionSql}))`,
+    (sessionSql) => `FROM attendance WHERE +sessionRowId IN ${buildSessionList(sessionSql)}`,
   );
+  return {
+    sql: `${sql} AND memberRowId IN (SELECT DISTINCT memberRowId ${records.sql})`,
+    parameters: [...parameters, ...records.parameters],
+  };
 }
