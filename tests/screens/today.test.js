@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createHoliday } from '../../src/services/sessions/holidays';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+import { emitAppState } from '../support/securityScreens';
 import { failStatements } from '../support/statements';
 import { TODAY } from '../support/testPlatform';
 import { createClassFixture, createTestContext, seedClass } from '../support/testRegister';
@@ -89,4 +90,14 @@ test('reports a failed read that has no error state of its own', async () => {
   await renderApp(context);
 
   expect(await screen.findByText(/this screen may be incomplete/)).toBeOnTheScreen();
+});
+
+test('follows a change of the system language on return to the foreground', async () => {
+  const context = await createTestContext();
+  await renderApp(context);
+
+  context.platform.locale.listLanguages = () => ['fr'];
+  await emitAppState('active');
+
+  expect(await screen.findByRole('tab', { name: 'Adhérents' })).toBeOnTheScreen();
 });
