@@ -74,6 +74,7 @@ module.exports = defineConfig([
       'no-nested-ternary': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
+      'import/named': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
