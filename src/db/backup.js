@@ -5,7 +5,8 @@ import { JSON_LIST, WITH_JSON_ROWS } from './rows';
 
 const BATCH_ROW_COUNT = 500;
 
-// A batch holds these columns as the index of the row they refer to, not as a 36-character id.
+// A batch holds these columns as the index of the row they refer to, not as a 36-character id. Only
+// schema version 1 has `sessionId`, but its entry also fixes the order of the tables.
 const REFERENCED_TABLE_BY_COLUMN = { memberId: 'members', sessionId: 'sessions' };
 const REFERENCED_TABLES = Object.values(REFERENCED_TABLE_BY_COLUMN);
 

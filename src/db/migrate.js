@@ -16,7 +16,10 @@ export async function readSchemaVersion(database) {
   return version;
 }
 
-/** Leaves foreign keys off: with them on, rebuilding a table would delete the rows that refer to it. */
+/**
+ * Turns foreign keys off, or rebuilding a table would delete the rows that refer to it. The caller
+ * turns them back on.
+ */
 export async function migrateDatabase(database, targetVersion = SCHEMA_VERSION) {
   await database.exec('PRAGMA foreign_keys = OFF');
   for (let version = await readSchemaVersion(database); version < targetVersion; version += 1) {

@@ -6,6 +6,8 @@ import { useServiceMutation } from './services';
 const JOB_CANCELLED_ERROR = 'common.actions.cancel';
 const PAINT_INTERVAL_MS = 80;
 
+export const isJobCancellation = (error) => error?.code === JOB_CANCELLED_ERROR;
+
 function yieldToEventLoop() {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
@@ -40,7 +42,7 @@ export function useJob(service, { isErrorHandled, ...options } = {}) {
   const isCancelledRef = useRef(false);
   const mutate = useServiceMutation(service, {
     ...options,
-    isErrorHandled: (error) => error.code === JOB_CANCELLED_ERROR || isErrorHandled?.(error),
+    isErrorHandled: (error) => isJobCancellation(error) || isErrorHandled?.(error),
   });
 
   function cancelJob() {
@@ -62,8 +64,9 @@ export function useJob(service, { isErrorHandled, ...options } = {}) {
 }
 
 /**
- * Runs the long, pure `compute({ ...input, onProgress })` at each change of `input`. Returns its
- * `query`, which keeps the previous result meanwhile, and its `fraction`, null unless it is slow.
+ * Runs the long `compute({ ...input, onProgress })` at each change of `input`, on which alone its
+ * result may depend while the caller is mounted. Returns its `query`, which keeps the previous result
+ * meanwhile, and its `fraction`, which is null unless a run is slow.
  */
 export function useComputationJob(compute, input) {
   const callerId = useId();
@@ -71,13 +74,12 @@ export function useComputationJob(compute, input) {
   const query = useQuery({
     queryKey: ['computation', callerId, input],
     queryFn({ signal }) {
-      setFraction(null);
       const onProgress = createProgressHandler(setFraction, () => signal.aborted);
-      return compute({ ...input, onProgress });
+      return compute({ ...input, onProgress }).finally(() => setFraction(null));
     },
     staleTime: 'static',
     placeholderData: keepPreviousData,
     structuralSharing: false,
   });
-  return { query, fraction: query.isFetching ? fraction : null };
+  return { query, fraction };
 }

@@ -53,7 +53,7 @@ export function useImportDraft({ parsing, baseline, initialSlotId }) {
 
   return {
     roster,
-    isParsing,
+    isBusy: isParsing || importJob.isRunning,
     plan,
     importJob,
     linesAddedAsNew,
@@ -63,7 +63,7 @@ export function useImportDraft({ parsing, baseline, initialSlotId }) {
     setSlotId,
     updateChoices,
     selectSheet(sheetIndex) {
-      if (sheetIndex === (choices.sheetIndex ?? roster.sheetIndex)) return;
+      if (sheetIndex === roster.sheetIndex) return;
       setChoices({ sheetIndex });
       setLinesAddedAsNew([]);
     },

@@ -151,19 +151,35 @@ test('stays on the preview when the write fails', async () => {
   expect(screen.getByRole('button', { name: 'Import 1 member' })).toBeEnabled();
 });
 
-test('adds nobody when a slow import is cancelled', async () => {
-  const rows = generateNames(600).map((name) => name.replace(' ', ','));
-  const context = await previewFile(['firstName,lastName', ...rows].join('\n'));
-  const importButton = await screen.findByRole('button', { name: 'Import 600 members' });
-  context.platform.sqlite.onStatement = () => jest.setSystemTime(Date.now() + 100);
-  // Each step runs to the next point at which the import waits for its progress to be painted.
-  await act(async () => {
-    fireEvent.press(importButton);
+describe('a slow import', () => {
+  /** Starts to import 600 members, and stops where the import waits for its bar to be painted. */
+  async function startSlowImport() {
+    const rows = generateNames(600).map((name) => name.replace(' ', ','));
+    const context = await previewFile(['firstName,lastName', ...rows].join('\n'));
+    const importButton = await screen.findByRole('button', { name: 'Import 600 members' });
+    context.platform.sqlite.onStatement = () => jest.setSystemTime(Date.now() + 100);
+    await act(async () => {
+      fireEvent.press(importButton);
+    });
+    await act(async () => jest.runOnlyPendingTimers());
+    return context;
+  }
+
+  test('adds nobody after Cancel, and says so', async () => {
+    const context = await startSlowImport();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+
+    expect(await screen.findByText('Import cancelled. Nothing was changed.')).toBeOnTheScreen();
+    expect(await readMembers(context)).toEqual([]);
   });
-  await act(async () => jest.runOnlyPendingTimers());
 
-  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+  test('accepts no change of column', async () => {
+    await startSlowImport();
 
-  expect(await screen.findByRole('button', { name: 'Import 600 members' })).toBeEnabled();
-  expect(await readMembers(context)).toEqual([]);
+    fireEvent.press(screen.getByRole('button', { name: 'firstName, First name' }));
+
+    // An open sheet would hide the screen from this query.
+    expect(screen.getByText('Importing…')).toBeOnTheScreen();
+  });
 });

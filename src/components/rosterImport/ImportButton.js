@@ -1,3 +1,5 @@
+import { useSuccessToast } from '../../hooks/feedback';
+import { isJobCancellation } from '../../hooks/job';
 import { useTranslation } from '../../hooks/translation';
 import { Button } from '../ui/Button';
 import { JobProgress } from '../ui/JobProgress';
@@ -15,11 +17,13 @@ function describeAction({ roster, plan, slotId }) {
 
 export function ImportButton({ draft, onImported }) {
   const { t } = useTranslation();
+  const showToast = useSuccessToast();
   const { key, count } = describeAction(draft);
   const { fraction, cancelJob } = draft.importJob;
 
   async function confirmImport() {
     const result = await draft.confirmImport();
+    if (isJobCancellation(result.error)) showToast('rosterImport.cancelled');
     if (result.isSuccess)
       onImported({ ...result.data, errors: draft.roster.errors, slotId: draft.slotId });
   }
@@ -32,7 +36,7 @@ export function ImportButton({ draft, onImported }) {
   return (
     <Button
       label={t(`rosterImport.actions.${key}`, { count })}
-      isDisabled={!count || draft.isParsing}
+      isDisabled={!count || draft.isBusy}
       onPress={confirmImport}
     />
   );

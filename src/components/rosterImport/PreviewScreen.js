@@ -18,12 +18,21 @@ import { RegisterOptions } from './RegisterOptions';
 import { SectionedList } from './SectionedList';
 import { SourceErrorNotice } from './SourceErrorNotice';
 
-/** `progress` replaces the Import button while a changed choice is being applied. */
+function ReadingProgress({ parsing, onCancel }) {
+  const { t } = useTranslation();
+  return (
+    <JobProgress
+      label={t('rosterImport.reading')}
+      fraction={parsing.fraction}
+      onCancel={onCancel}
+    />
+  );
+}
+
 function Preview({
   source: { fileName, sheets },
   parsing,
   baseline,
-  progress,
   initialSlotId,
   onImported,
   onBack,
@@ -46,15 +55,21 @@ function Preview({
     createMemberSection(t, { id: 'skipped', accent: 'amber', rows: plan.skippedRows }),
     createMemberSection(t, { id: 'known', accent: 'blue', rows: plan.knownRows }),
   ];
+  const footer =
+    parsing.fraction > 0 ? (
+      <ReadingProgress parsing={parsing} />
+    ) : (
+      <ImportButton draft={draft} onImported={onImported} />
+    );
 
   return (
     <Screen
       header={<Header title={t('rosterImport.title')} subtitle={subtitle} onClose={onBack} />}
-      footer={progress || <ImportButton draft={draft} onImported={onImported} />}
+      footer={footer}
       isScrollable={false}
       maxWidth={MAX_WIDTHS.form}
     >
-      <SectionedList sections={sections}>
+      <SectionedList sections={sections} isDisabled={draft.isBusy}>
         {roster.tableError ? (
           <SourceErrorNotice error={roster.tableError} />
         ) : (
@@ -88,22 +103,17 @@ export function PreviewScreen(props) {
   const { t } = useTranslation();
   const baselineQuery = useImportBaseline();
   const parsing = useRosterParsing(source.sheets);
-  const progress = parsing.fraction > 0 && (
-    <JobProgress label={t('rosterImport.reading')} fraction={parsing.fraction} onCancel={onBack} />
-  );
   const pendingQuery = [parsing.query, baselineQuery].find((query) => !query.data);
 
   if (!pendingQuery) {
-    return (
-      <Preview parsing={parsing} baseline={baselineQuery.data} progress={progress} {...props} />
-    );
+    return <Preview parsing={parsing} baseline={baselineQuery.data} {...props} />;
   }
   return (
     <Screen
       header={
         <Header title={t('rosterImport.title')} subtitle={source.fileName} onClose={onBack} />
       }
-      footer={progress}
+      footer={parsing.fraction > 0 && <ReadingProgress parsing={parsing} onCancel={onBack} />}
       maxWidth={MAX_WIDTHS.form}
     >
       <QueryState query={pendingQuery} />

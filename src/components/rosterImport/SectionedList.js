@@ -45,18 +45,22 @@ const getItemType = (item) => item.type;
  * A virtualised list of `sections`, each `{ id, title, hint, rows, renderRow }`, under `children`.
  * A section without rows is not shown.
  */
-export function SectionedList({ sections, children }) {
+export function SectionedList({ sections, isDisabled, children }) {
   return (
-    <VirtualList
-      data={flattenSections(sections)}
-      getItemType={getItemType}
-      renderItem={renderItem}
-      ListHeaderComponent={<View style={styles.header}>{children}</View>}
-    />
+    <View collapsable={false} style={[styles.list, isDisabled && styles.disabled]}>
+      <VirtualList
+        data={flattenSections(sections)}
+        getItemType={getItemType}
+        renderItem={renderItem}
+        ListHeaderComponent={<View style={styles.header}>{children}</View>}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
+  disabled: { pointerEvents: 'none' },
   header: { gap: 16 },
   title: { paddingTop: 18, paddingBottom: 10 },
 });

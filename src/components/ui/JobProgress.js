@@ -5,7 +5,7 @@ import { Card } from './Card';
 import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
 
-/** The progress of a job from useJob. `fraction` goes from 0 to 1. */
+/** The progress of a job from useJob. `fraction` goes from 0 to 1. `onCancel` is optional. */
 export function JobProgress({ label, fraction, onCancel }) {
   const { t, formatPercentage } = useTranslation();
   return (
@@ -19,7 +19,9 @@ export function JobProgress({ label, fraction, onCancel }) {
         </Text>
       </View>
       <ProgressBar label={label} segments={[{ accent: 'blue', value: fraction }]} total={1} />
-      <Button variant="secondary" label={t('common.actions.cancel')} onPress={onCancel} />
+      {onCancel && (
+        <Button variant="secondary" label={t('common.actions.cancel')} onPress={onCancel} />
+      )}
     </Card>
   );
 }

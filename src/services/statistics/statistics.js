@@ -25,10 +25,10 @@ export function getMemberAttendanceCounts({ database }, { memberId }) {
   return selectStatusCounts(database, { memberIds: [memberId] });
 }
 
-/** Returns the `countsByStatus` of `scope`, and its `members` in name order with their own. */
+/** Returns the `members` of `scope` in name order, each with its `countsByStatus`. */
 export async function getAttendanceReport({ database }, scope) {
   const members = await selectMemberCounts(database, scope, ['firstName', 'lastName', 'photoPath']);
-  return { countsByStatus: sumStatusCounts(members), members };
+  return { members };
 }
 
 // An activity's one-off sessions have no slot, so together they form one entry.

@@ -25,7 +25,7 @@ describe('attendance counts', () => {
   test('pools records instead of averaging the rates of members', async () => {
     const { context } = await createHistoryFixture({ 'Inès Aubert': 'PPP', 'Malo Bernard': 'AEE' });
 
-    const { countsByStatus } = await getAttendanceReport(context, {});
+    const { countsByStatus } = await getAttendanceBreakdown(context, {});
 
     expect(calculateAttendanceRate(countsByStatus).percentage).toBe(75);
   });
@@ -34,7 +34,7 @@ describe('attendance counts', () => {
     const { context, sessionKey } = await createHistoryFixture({ 'Inès Aubert': 'PA' });
     await cancelSession(context, { sessionKey });
 
-    const { countsByStatus } = await getAttendanceReport(context, {});
+    const { countsByStatus } = await getAttendanceBreakdown(context, {});
 
     expect(countsByStatus).toMatchObject({ present: 1, absent_unjustified: 0 });
   });
