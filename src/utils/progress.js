@@ -7,3 +7,8 @@ export async function* iterateChunks(items, chunkSize, onProgress) {
     yield chunk;
   }
 }
+
+/** Returns the `onProgress` of a step that spans `startFraction` to `endFraction` of a whole job. */
+export function scaleProgress(onProgress, startFraction, endFraction) {
+  return (fraction) => onProgress?.(startFraction + (endFraction - startFraction) * fraction);
+}

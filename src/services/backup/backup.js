@@ -9,6 +9,7 @@ import { selectMemberPhotos } from '../../db/photos';
 import { updateSettings } from '../../db/settings';
 import { createHeader, deriveBackupKey } from '../../security/backupHeader';
 import { createRecordWriter } from '../../security/backupRecords';
+import { scaleProgress } from '../../utils/progress';
 import { buildManifest } from './backupManifest';
 import { createProgressTracker } from './backupProgress';
 import { getTimestamp, getToday } from '../clock';
@@ -66,10 +67,12 @@ async function writeRegister(context, reader, { records, onProgress }) {
  * Encrypts the register into a file and opens the share sheet. Resolves to
  * `{ uri, fileName, createdAt, counts, skippedPhotoCount }`.
  */
-export async function createBackup(context, { password, onProgress = () => {} }) {
+export async function createBackup(context, { password, onProgress }) {
   const header = await createHeader(context.platform.crypto);
-  const key = await deriveBackupKey(header, backupPasswordSchema.parse(password), (fraction) =>
-    onProgress(KEY_FRACTION * fraction),
+  const key = await deriveBackupKey(
+    header,
+    backupPasswordSchema.parse(password),
+    scaleProgress(onProgress, 0, KEY_FRACTION),
   );
 
   const fileName = `Rollside-${getToday(context)}.rollside`;
@@ -80,7 +83,7 @@ export async function createBackup(context, { password, onProgress = () => {} })
     summary = await context.database.read((reader) =>
       writeRegister(context, reader, {
         records: createRecordWriter({ header, key }, writeBytes),
-        onProgress: (fraction) => onProgress(KEY_FRACTION + (1 - KEY_FRACTION) * fraction),
+        onProgress: scaleProgress(onProgress, KEY_FRACTION, 1),
       }),
     );
   });

@@ -3,8 +3,12 @@ import { buildMemberTable } from '../../csv/memberTable';
 import { createZipWriter } from '../../csv/zipWriter';
 import { selectExportRows, selectExportSessions, SMALL_EXPORT_TABLES } from '../../db/exportTables';
 import { selectFullMembers } from '../../db/fullMembers';
+import { scaleProgress } from '../../utils/progress';
 import { shareNewFile } from './fileSharing';
 import { readRecordRowBatches } from './recordRows';
+
+// The share of the progress bar that the files before the attendance take.
+const SMALL_TABLES_FRACTION = 0.2;
 
 const ATTENDANCE_HEADER = [
   'date',
@@ -54,7 +58,9 @@ async function writeArchive(reader, writeBytes, { language, onProgress }) {
 
   const members = await selectFullMembers(reader);
   await addCsv('members', buildMembersFile(members));
-  for (const [name, table] of Object.entries(SMALL_EXPORT_TABLES)) {
+  const smallTables = Object.entries(SMALL_EXPORT_TABLES);
+  for (const [index, [name, table]] of smallTables.entries()) {
+    await onProgress?.((SMALL_TABLES_FRACTION * (index + 1)) / smallTables.length);
     const rows = await selectExportRows(reader, table);
     await addCsv(name, { header: Object.keys(table.columns), rowBatches: [rows] });
   }
@@ -64,7 +70,7 @@ async function writeArchive(reader, writeBytes, { language, onProgress }) {
       sessions: await selectExportSessions(reader),
       members,
       buildRow: buildAttendanceRow,
-      onProgress,
+      onProgress: scaleProgress(onProgress, SMALL_TABLES_FRACTION, 1),
     }),
   });
   await zipWriter.finishArchive();
