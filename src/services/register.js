@@ -7,7 +7,7 @@ import {
   writeKeyRecord,
 } from '../security/databaseKey';
 import { AppError } from '../utils/AppError';
-import { deleteOrphanPhotos, recoverPendingPhoto } from './members/photos';
+import { deleteOrphanPhotos, deletePhotoFiles, recoverPendingPhoto } from './members/photos';
 
 const KEY_MISSING_ERROR = 'startup.errors.keyMissing';
 
@@ -69,5 +69,5 @@ export async function eraseRegister({ platform, database }) {
   await database?.close();
   await files.deleteTemporaryFiles();
   for (const name of await sqlite.listDatabaseNames()) await sqlite.deleteDatabase(name);
-  for (const fileName of await photoStore.listFileNames()) await photoStore.deleteFile(fileName);
+  await deletePhotoFiles(photoStore, await photoStore.listFileNames());
 }

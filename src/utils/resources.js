@@ -6,3 +6,9 @@ export async function closeAfterTask(resource, task) {
     await resource.close();
   }
 }
+
+/** Like Promise.all, but rejects only once all have settled, so that none outlasts a cleanup. */
+export async function waitForAll(promises) {
+  await Promise.allSettled(promises);
+  return Promise.all(promises);
+}

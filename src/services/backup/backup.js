@@ -14,7 +14,7 @@ import { buildManifest } from './backupManifest';
 import { createProgressTracker } from './backupProgress';
 import { getTimestamp, getToday } from '../clock';
 import { shareNewFile } from '../export/fileSharing';
-import { readPhoto } from '../members/photos';
+import { readPhoto, splitIntoPhotoBatches } from '../members/photos';
 import { backupPasswordSchema } from '../schemas/backup';
 
 const MIME_TYPE = 'application/octet-stream';
@@ -37,15 +37,19 @@ async function writeTable(reader, table, { records, progress }) {
 
 /** Resolves to the number of unreadable photos. They must not prevent a backup of the rest. */
 async function writePhotos(context, reader, { records, progress }) {
-  let skippedPhotoCount = 0;
-  for (const { photoPath } of await selectMemberPhotos(reader)) {
-    const bytes = await readPhoto(context, photoPath).catch((error) => {
+  const readBytes = ({ photoPath }) =>
+    readPhoto(context, photoPath).catch((error) => {
       context.platform.logError(error);
       return new Uint8Array(0);
     });
-    if (bytes.length === 0) skippedPhotoCount += 1;
-    await records.writeRecord(bytes);
-    await progress.reportPhoto();
+
+  let skippedPhotoCount = 0;
+  for (const members of splitIntoPhotoBatches(await selectMemberPhotos(reader))) {
+    for (const bytes of await Promise.all(members.map(readBytes))) {
+      if (bytes.length === 0) skippedPhotoCount += 1;
+      await records.writeRecord(bytes);
+      await progress.reportPhoto();
+    }
   }
   return skippedPhotoCount;
 }

@@ -12,11 +12,11 @@ import { selectMemberPhotos, updateMemberPhotos } from '../../db/photos';
 import { selectSettings, updateSettings } from '../../db/settings';
 import { createBackupError } from '../../security/backupErrors';
 import { createKeyRecord, derivePhotoKey, writeKeyRecord } from '../../security/databaseKey';
-import { closeAfterTask } from '../../utils/resources';
+import { closeAfterTask, waitForAll } from '../../utils/resources';
 import { readBackupFile } from './backupFile';
 import { assertManifestMatchesTables } from './backupManifest';
 import { createProgressTracker } from './backupProgress';
-import { writePhoto } from '../members/photos';
+import { deletePhotoFiles, splitIntoPhotoBatches, writePhoto } from '../members/photos';
 
 // A restore builds a second register beside the current one: the staging area,
 // `{ platform, keyRecord, photoKey, photoPaths }`. Nothing refers to it until its key is stored.
@@ -51,15 +51,22 @@ async function loadTables(transaction, tables, manifest, input) {
   }
 }
 
-/** Gives every photo a new name, so that no `photoPath` from the backup is ever used as a path. */
+/** Gives the photo a new name, so that no `photoPath` from the backup is ever used as a path. */
+async function stagePhoto(staging, { id, bytes }) {
+  const photoPath = bytes.length > 0 ? await writePhoto(staging, bytes) : null;
+  if (photoPath) staging.photoPaths.push(photoPath);
+  return { id, photoPath };
+}
+
 async function loadPhotos(staging, transaction, { records, progress }) {
   const memberPhotos = [];
-  for (const { id } of await selectMemberPhotos(transaction)) {
-    const bytes = await records.readRecord();
-    const photoPath = bytes.length > 0 ? await writePhoto(staging, bytes) : null;
-    if (photoPath) staging.photoPaths.push(photoPath);
-    memberPhotos.push({ id, photoPath });
-    await progress.reportPhoto();
+  for (const members of splitIntoPhotoBatches(await selectMemberPhotos(transaction))) {
+    const photos = [];
+    for (const { id } of members) {
+      photos.push({ id, bytes: await records.readRecord() });
+      await progress.reportPhoto();
+    }
+    memberPhotos.push(...(await waitForAll(photos.map((photo) => stagePhoto(staging, photo)))));
   }
   await updateMemberPhotos(transaction, memberPhotos);
 }
@@ -92,7 +99,7 @@ async function stageRegister(staging, { deviceSettings, ...source }) {
 
 async function deleteStagedFiles({ platform, keyRecord, photoPaths }) {
   await platform.sqlite.deleteDatabase(keyRecord.name);
-  for (const photoPath of photoPaths) await platform.photoStore.deleteFile(photoPath);
+  await deletePhotoFiles(platform.photoStore, photoPaths);
 }
 
 /**

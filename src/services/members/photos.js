@@ -1,8 +1,16 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { selectMemberPhotos } from '../../db/photos';
+import { splitIntoChunks } from '../../utils/collections';
+import { waitForAll } from '../../utils/resources';
 import { consumeFile } from '../temporaryFiles';
 
 const RESIZE_OPTIONS = { width: 512, quality: 0.7 };
+const PHOTOS_PER_BATCH = 25;
+
+/** Splits `items` into batches to handle concurrently, since a photo mostly waits on native calls. */
+export function splitIntoPhotoBatches(items) {
+  return splitIntoChunks(items, PHOTOS_PER_BATCH);
+}
 
 /** Encrypts `jpegBytes` into a new file and returns its name, a member's `photoPath`. */
 export async function writePhoto({ platform, photoKey }, jpegBytes) {
@@ -45,14 +53,20 @@ export async function runWithNewPhoto(context, jpegBase64, task) {
   }
 }
 
+export async function deletePhotoFiles(photoStore, fileNames) {
+  for (const batch of splitIntoPhotoBatches(fileNames)) {
+    await waitForAll(batch.map((fileName) => photoStore.deleteFile(fileName)));
+  }
+}
+
 /** Deletes the photo files that no member refers to. */
 export async function deleteOrphanPhotos({ platform, database }) {
   const photoPaths = new Set(
     (await selectMemberPhotos(database)).map(({ photoPath }) => photoPath),
   );
-  for (const fileName of await platform.photoStore.listFileNames()) {
-    if (!photoPaths.has(fileName)) await platform.photoStore.deleteFile(fileName);
-  }
+  const fileNames = await platform.photoStore.listFileNames();
+  const orphanNames = fileNames.filter((fileName) => !photoPaths.has(fileName));
+  await deletePhotoFiles(platform.photoStore, orphanNames);
 }
 
 /** Returns the image at `uri`, resized, as base64. Both plaintext cache files are deleted. */
