@@ -7,6 +7,10 @@ import { JSON_LIST } from './rows';
 /** The `rowId` of each member in a bound JSON array of ids, as a list for `IN`. */
 export const MEMBER_ROW_IDS = `(SELECT rowId FROM members WHERE id IN ${JSON_LIST})`;
 
+/** The groups of the enclosing query's `members` row. */
+export const FROM_GROUPS_OF_MEMBER =
+  'FROM memberGroups JOIN groups ON groups.id = groupId WHERE memberId = members.id';
+
 export const SESSION_HAS_MARK = `EXISTS (
   SELECT 1 FROM attendance WHERE sessionRowId = sessions.rowId AND attendance.status <> 'unmarked'
 )`;

@@ -1,3 +1,4 @@
+import { FROM_GROUPS_OF_MEMBER } from './conditions';
 import { buildJsonObject, selectJsonItems } from './jsonItems';
 import { buildMemberFilter } from './memberSearch';
 
@@ -24,7 +25,7 @@ const FULL_MEMBER = buildJsonObject({
   category: 'categories.name',
   groups: `json((
     SELECT json_group_array(groups.name ORDER BY groups.normalizedName)
-    FROM memberGroups JOIN groups ON groups.id = groupId WHERE memberId = members.id
+    ${FROM_GROUPS_OF_MEMBER}
   ))`,
   emergencyContacts: `json((
     SELECT json_group_array(

@@ -1,5 +1,5 @@
 import { normalizeSearchText, splitSearchTerms } from '../utils/text';
-import { buildExemptCondition, buildNotEndedCondition } from './conditions';
+import { buildExemptCondition, buildNotEndedCondition, FROM_GROUPS_OF_MEMBER } from './conditions';
 import { buildJsonObject, selectJsonItems } from './jsonItems';
 
 const FROM_VALID_EXEMPTIONS = `
@@ -13,10 +13,7 @@ const LIST_ITEM = buildJsonObject({
   lastName: 'lastName',
   photoPath: 'photoPath',
   categoryName: 'categories.name',
-  groupNames: `(
-    SELECT group_concat(name, ', ' ORDER BY normalizedName)
-    FROM memberGroups JOIN groups ON groups.id = groupId WHERE memberId = members.id
-  )`,
+  groupNames: `(SELECT group_concat(name, ', ' ORDER BY normalizedName) ${FROM_GROUPS_OF_MEMBER})`,
   // min(scope) prefers 'full' to 'partial'.
   exemptionScope: `(SELECT min(scope) ${FROM_VALID_EXEMPTIONS})`,
   hasContact: HAS_CONTACT,

@@ -1,5 +1,5 @@
 import { ATTENDANCE_STATUSES } from '../config/attendance';
-import { buildStatusCountColumns } from './conditions';
+import { buildStatusCountColumns, FROM_GROUPS_OF_MEMBER } from './conditions';
 import {
   buildCountedRecords,
   buildCountedRecordsByMember,
@@ -24,10 +24,7 @@ const MEMBER_COLUMN_SQL = {
   licenceNo: 'members.licenceNo',
   photoPath: 'members.photoPath',
   category: '(SELECT name FROM categories WHERE id = members.categoryId)',
-  groups: `(
-    SELECT group_concat(name, '|' ORDER BY normalizedName)
-    FROM memberGroups JOIN groups ON groups.id = groupId WHERE memberId = members.id
-  )`,
+  groups: `(SELECT group_concat(name, '|' ORDER BY normalizedName) ${FROM_GROUPS_OF_MEMBER})`,
 };
 const SESSION_COLUMN_SQL = {
   id: 'sessions.id',
