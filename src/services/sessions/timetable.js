@@ -34,19 +34,21 @@ export async function readGeneratedSessions(executor, range) {
   return generateSessions({ slots, holidays, ...range });
 }
 
-/** Returns `storedSessions` and the sessions of `range` that are not stored, in time order. */
-async function addUnstoredSessions(executor, range, storedSessions) {
-  const storedDatesBySlot = await selectStoredDatesBySlot(executor, range);
-  const unstoredSessions = (await readGeneratedSessions(executor, range)).filter(
-    ({ slotId, date }) => !storedDatesBySlot.get(slotId)?.has(date),
-  );
-  return [...unstoredSessions, ...storedSessions]
+/** Returns `storedSessions` and the generated sessions for which `isStored` is false, in time order. */
+async function addUnstoredSessions(executor, range, { storedSessions, isStored }) {
+  const generatedSessions = await readGeneratedSessions(executor, range);
+  return [...generatedSessions.filter((session) => !isStored(session)), ...storedSessions]
     .map((session) => ({ key: getSessionKey(session), ...session }))
     .sort(compareSessions);
 }
 
 export async function readSessions(executor, range) {
-  return addUnstoredSessions(executor, range, await selectSessions(executor, range));
+  const storedSessions = await selectSessions(executor, range);
+  const storedKeys = new Set(storedSessions.map(getSessionKey));
+  return addUnstoredSessions(executor, range, {
+    storedSessions,
+    isStored: (session) => storedKeys.has(getSessionKey(session)),
+  });
 }
 
 export async function addRosterCounts(executor, sessions) {
@@ -72,8 +74,11 @@ export function listSessionSummaries({ database }, range) {
 /** Lists the summaries of sessions that have members and are neither finished nor cancelled. */
 export function listUnfinishedSessions({ database }, range) {
   return database.read(async (reader) => {
-    const storedSessions = await selectScheduledSessions(reader, range);
-    const sessions = await addUnstoredSessions(reader, range, storedSessions);
+    const storedDatesBySlot = await selectStoredDatesBySlot(reader, range);
+    const sessions = await addUnstoredSessions(reader, range, {
+      storedSessions: await selectScheduledSessions(reader, range),
+      isStored: ({ slotId, date }) => storedDatesBySlot.get(slotId)?.has(date),
+    });
     const summaries = await addRosterCounts(reader, sessions);
     return summaries.filter((summary) => summary.memberCount > 0);
   });
