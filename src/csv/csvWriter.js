@@ -1,5 +1,7 @@
 import { escapeFormula } from './cellEscapes';
 
+export const CSV_MIME_TYPE = 'text/csv';
+
 const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_ENDING = '\r\n';
 const NEEDS_QUOTES_PATTERN = /[",;\t\r\n]/;

@@ -1,7 +1,4 @@
-import { writeCsv } from '../../csv/csvWriter';
 import { closeAfterTask } from '../../utils/resources';
-
-export const CSV_MIME_TYPE = 'text/csv';
 
 // A name has at most 255 bytes, and a character at most 4.
 const MAX_BASE_NAME_LENGTH = 60;
@@ -31,11 +28,4 @@ export async function shareNewFile({ platform }, { fileName, mimeType }, writeCo
     await platform.files.deleteFile(file.uri);
     throw error;
   }
-}
-
-/** Shares a CSV file. `rowBatches` is an iterable or an async iterable of arrays of rows. */
-export function shareCsv(context, { fileName, language, header, rowBatches }) {
-  return shareNewFile(context, { fileName, mimeType: CSV_MIME_TYPE }, (writeBytes) =>
-    writeCsv({ language, header, rowBatches }, writeBytes),
-  );
 }

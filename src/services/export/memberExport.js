@@ -1,11 +1,14 @@
+import { CSV_MIME_TYPE, writeCsv } from '../../csv/csvWriter';
 import { buildMemberTable } from '../../csv/memberTable';
 import { selectFullMembers } from '../../db/fullMembers';
 import { getToday } from '../clock';
-import { shareCsv } from './fileSharing';
+import { shareNewFile } from './fileSharing';
 
 function shareMembers(context, { fileName, language, members }) {
   const { header, rows } = buildMemberTable(members);
-  return shareCsv(context, { fileName, language, header, rowBatches: [rows] });
+  return shareNewFile(context, { fileName, mimeType: CSV_MIME_TYPE }, (writeBytes) =>
+    writeCsv({ language, header, rowBatches: [rows] }, writeBytes),
+  );
 }
 
 /** Shares the members who match the `filters` of listMembers: by default, archived ones too. */

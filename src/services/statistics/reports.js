@@ -1,10 +1,10 @@
-import { writeCsv } from '../../csv/csvWriter';
+import { CSV_MIME_TYPE, writeCsv } from '../../csv/csvWriter';
 import { describeFilters, formatFileName } from '../../i18n/reportLabels';
 import { createTranslator } from '../../i18n/translator';
 import { AppError } from '../../utils/AppError';
 import { resolveFilters } from '../../utils/periods';
 import { getToday } from '../clock';
-import { CSV_MIME_TYPE, shareNewFile } from '../export/fileSharing';
+import { shareNewFile } from '../export/fileSharing';
 import { readReportRows } from './reportRows';
 import { reportSchema } from '../schemas/report';
 import { listFilterOptions } from './statistics';
