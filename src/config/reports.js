@@ -12,7 +12,7 @@ export const MIN_ABSENCE_STREAK = 3;
 
 export const ROW_TYPES = ['record', 'member', 'session'];
 
-export const MEMBER_COLUMNS = [
+export const REPORT_MEMBER_COLUMNS = [
   'lastName',
   'firstName',
   'birthDate',
@@ -20,13 +20,13 @@ export const MEMBER_COLUMNS = [
   'category',
   'groups',
 ];
-export const SESSION_COLUMNS = ['date', 'startTime', 'endTime', 'activity', 'location'];
+export const REPORT_SESSION_COLUMNS = ['date', 'startTime', 'endTime', 'activity', 'location'];
 
 /** The columns that each row type offers, in the order of the file. */
 export const AVAILABLE_COLUMNS = {
-  record: [...SESSION_COLUMNS, ...MEMBER_COLUMNS, 'status', 'reason'],
-  member: [...MEMBER_COLUMNS, 'sessionCount', ...ATTENDANCE_STATUSES, 'rate'],
-  session: [...SESSION_COLUMNS, 'memberCount', ...ATTENDANCE_STATUSES, 'rate', 'note'],
+  record: [...REPORT_SESSION_COLUMNS, ...REPORT_MEMBER_COLUMNS, 'status', 'reason'],
+  member: [...REPORT_MEMBER_COLUMNS, 'sessionCount', ...ATTENDANCE_STATUSES, 'rate'],
+  session: [...REPORT_SESSION_COLUMNS, 'memberCount', ...ATTENDANCE_STATUSES, 'rate', 'note'],
 };
 
 export const DEFAULT_COLUMNS = {

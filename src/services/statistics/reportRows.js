@@ -1,5 +1,5 @@
 import { ATTENDANCE_STATUSES } from '../../config/attendance';
-import { MEMBER_COLUMNS, SESSION_COLUMNS } from '../../config/reports';
+import { REPORT_MEMBER_COLUMNS, REPORT_SESSION_COLUMNS } from '../../config/reports';
 import { selectMemberCounts, selectScopeMembers, selectSessionCounts } from '../../db/statistics';
 import { calculateAttendanceRate } from '../../utils/attendanceRate';
 import { countRecords, sumStatusCounts } from '../../utils/statusCounts';
@@ -26,16 +26,16 @@ async function readSummaryRows(reader, { rowType, scope, columns }) {
 
 /** Returns the function from `(session, member, record)` to the value of `column`. */
 function createValueGetter(column, statusLabels) {
-  if (SESSION_COLUMNS.includes(column)) return (session) => session[column];
-  if (MEMBER_COLUMNS.includes(column)) return (_session, member) => member[column];
+  if (REPORT_SESSION_COLUMNS.includes(column)) return (session) => session[column];
+  if (REPORT_MEMBER_COLUMNS.includes(column)) return (_session, member) => member[column];
   if (column === 'status') return (_session, _member, record) => statusLabels[record.status];
   return (_session, _member, record) => record[column];
 }
 
 async function readRecordRows(reader, { scope, columns, onProgress }, { t }) {
   const pickColumns = (names) => columns.filter((column) => names.includes(column));
-  const sessions = await selectSessionCounts(reader, scope, pickColumns(SESSION_COLUMNS));
-  const members = await selectScopeMembers(reader, scope, pickColumns(MEMBER_COLUMNS));
+  const sessions = await selectSessionCounts(reader, scope, pickColumns(REPORT_SESSION_COLUMNS));
+  const members = await selectScopeMembers(reader, scope, pickColumns(REPORT_MEMBER_COLUMNS));
   const getters = columns.map((column) => createValueGetter(column, t('common.status')));
   const buildRow = (session, member, record) =>
     getters.map((getValue) => getValue(session, member, record));
