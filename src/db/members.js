@@ -11,6 +11,7 @@ function toGroupLinks({ id, groupIds }) {
 }
 
 function toMemberRow({ groupIds, ...member }) {
+  // `member` is already a copy; a spread would copy each imported row a second time.
   return Object.assign(member, deriveSearchColumns(member));
 }
 
