@@ -28,6 +28,25 @@ describe('search and filters', () => {
     expect(screen.getByText('Jade Chevalier')).toBeOnTheScreen();
   });
 
+  test('shows no count until the first matches are read', async () => {
+    await openScreen('/members');
+
+    fireEvent.changeText(await screen.findByRole('searchbox'), 'jade');
+
+    expect(screen.queryByText(/results?$/)).toBeNull();
+    expect(await screen.findByText('1 result')).toBeOnTheScreen();
+  });
+
+  test('does not call the register empty while a search without matches is cleared', async () => {
+    await openScreen('/members');
+    await typeText('Name, phone or licence number', 'zzz');
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Clear filters' }));
+
+    expect(screen.queryByText('Add the people whose attendance you take.')).toBeNull();
+    expect(await screen.findByText('Malo Bernard')).toBeOnTheScreen();
+  });
+
   test('clears combined filters that match nobody', async () => {
     await openScreen('/members');
     await pressControl('Category');

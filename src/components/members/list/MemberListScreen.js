@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useMembers } from '../../../hooks/members';
 import { useHardwareBack, useIsScreenFocused } from '../../../hooks/navigation';
 import { useTranslation } from '../../../hooks/translation';
@@ -13,8 +13,7 @@ import { MemberRow } from './MemberRow';
 import { SelectionHeader } from './SelectionHeader';
 import { SelectionToolbar } from './SelectionToolbar';
 
-const NO_FILTERS = {
-  query: '',
+const NO_CHIP_FILTERS = {
   categoryId: null,
   groupId: null,
   slotId: null,
@@ -23,15 +22,25 @@ const NO_FILTERS = {
   isArchived: false,
 };
 
+/** Returns the filters that `membersQuery.data` matches, or null if there are none. */
+function useAppliedFilters(filters, membersQuery) {
+  const [appliedFilters, setAppliedFilters] = useState(filters);
+  // The previous matches stay on screen until the new ones are read.
+  if (filters !== appliedFilters && !membersQuery.isPlaceholderData) setAppliedFilters(filters);
+  return Object.values(appliedFilters).some(Boolean) ? appliedFilters : null;
+}
+
 /** `openMemberId` is the member shown beside the list on a tablet. */
 export function MemberListScreen({ openMemberId, onOpenMember, onCloseMember }) {
   const { t } = useTranslation();
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const [query, setQuery] = useState('');
+  const [chipFilters, setChipFilters] = useState(NO_CHIP_FILTERS);
+  const filters = useMemo(() => ({ ...chipFilters, query }), [chipFilters, query]);
   // Null outside selection mode. A selection outlasts a search, so several searches can build it.
   const [selectedIds, setSelectedIds] = useState(null);
   const membersQuery = useMembers(filters);
   const members = membersQuery.data ?? [];
-  const isFiltered = Object.values(filters).some(Boolean);
+  const activeFilters = useAppliedFilters(filters, membersQuery);
   const isSelecting = selectedIds !== null;
 
   const startSelection = useCallback(
@@ -45,20 +54,19 @@ export function MemberListScreen({ openMemberId, onOpenMember, onCloseMember }) 
   const endSelection = () => setSelectedIds(null);
   useHardwareBack(endSelection, useIsScreenFocused() && isSelecting);
 
-  function changeFilters(changes) {
-    const newFilters = { ...filters, ...changes };
+  function changeChipFilters(changes) {
+    const newFilters = { ...chipFilters, ...changes };
     // Archived and unarchived members take different actions, so one selection never holds both.
-    if (isSelecting && newFilters.isArchived !== filters.isArchived) setSelectedIds([]);
-    setFilters(newFilters);
+    if (isSelecting && newFilters.isArchived !== chipFilters.isArchived) setSelectedIds([]);
+    setChipFilters(newFilters);
   }
 
-  const searchField = (
-    <SearchField
-      label={t('members.search')}
-      value={filters.query}
-      onChange={(query) => changeFilters({ query })}
-    />
-  );
+  function clearFilters() {
+    setQuery('');
+    changeChipFilters(NO_CHIP_FILTERS);
+  }
+
+  const searchField = <SearchField label={t('members.search')} value={query} onChange={setQuery} />;
   const titleBar = isSelecting ? (
     <SelectionHeader
       members={members}
@@ -70,7 +78,7 @@ export function MemberListScreen({ openMemberId, onOpenMember, onCloseMember }) 
     </SelectionHeader>
   ) : (
     <MemberListHeader
-      activeFilters={isFiltered ? filters : null}
+      activeFilters={activeFilters}
       resultCount={members.length}
       onSelect={() => startSelection([])}
     >
@@ -80,13 +88,13 @@ export function MemberListScreen({ openMemberId, onOpenMember, onCloseMember }) 
   const header = (
     <>
       {titleBar}
-      <MemberFilters filters={filters} onChange={changeFilters} />
+      <MemberFilters filters={chipFilters} onChange={changeChipFilters} />
     </>
   );
   const footer = isSelecting && (
     <SelectionToolbar
       memberIds={selectedIds}
-      isArchived={filters.isArchived}
+      isArchived={chipFilters.isArchived}
       onDone={endSelection}
     />
   );
@@ -107,11 +115,10 @@ export function MemberListScreen({ openMemberId, onOpenMember, onCloseMember }) 
         {() => (
           <MemberList
             members={members}
-            activeFilters={isFiltered ? filters : null}
-
+            activeFilters={activeFilters}
             renderRow={renderRow}
-            onClearFilters={() => changeFilters(NO_FILTERS)}
-            onShowArchived={() => changeFilters({ isArchived: true })}
+            onClearFilters={clearFilters}
+            onShowArchived={() => changeChipFilters({ isArchived: true })}
           />
         )}
       </QueryState>
