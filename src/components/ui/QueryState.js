@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SCREEN_MARGIN } from '../../theme/metrics';
 import { AppError } from '../../utils/AppError';
@@ -6,9 +7,25 @@ import { Header } from './Header';
 import { Screen } from './Screen';
 import { Skeleton } from './Skeleton';
 
+const LOADING_DELAY_MS = 200;
+
 // A failed reload keeps the screen and its input, unless an AppError says that the record is gone.
 function hasUsableData(query) {
   return query.data !== undefined && !(query.error instanceof AppError);
+}
+
+/** Delays `children` while `query` loads, so that a fast read neither mounts nor flashes them. */
+function Fallback({ query, children }) {
+  const [isDelayOver, setIsDelayOver] = useState(false);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsDelayOver(true), LOADING_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+  return query.isError || isDelayOver ? children : null;
+}
+
+function renderState(query) {
+  return query.isError ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Skeleton />;
 }
 
 /**
@@ -17,21 +34,21 @@ function hasUsableData(query) {
  */
 export function QueryState({ query, hasMargin, children }) {
   if (hasUsableData(query)) return children(query.data);
-  const state = query.isError ? (
-    <ErrorState error={query.error} onRetry={query.refetch} />
-  ) : (
-    <Skeleton />
+  const state = renderState(query);
+  return (
+    <Fallback query={query}>
+      {hasMargin ? <ScrollView contentContainerStyle={styles.margin}>{state}</ScrollView> : state}
+    </Fallback>
   );
-  return hasMargin ? <ScrollView contentContainerStyle={styles.margin}>{state}</ScrollView> : state;
 }
 
 /** Like QueryState, where `children(data)` is a whole Screen because its header needs the data. */
 export function QueryScreen({ query, title, children }) {
   if (hasUsableData(query)) return children(query.data);
   return (
-    <Screen header={<Header title={title} />}>
-      <QueryState query={query} />
-    </Screen>
+    <Fallback query={query}>
+      <Screen header={<Header title={title} />}>{renderState(query)}</Screen>
+    </Fallback>
   );
 }
 

@@ -1,24 +1,14 @@
-import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { createStyleHook } from '../../hooks/theme';
 import { useTranslation } from '../../hooks/translation';
 import { HEIGHTS, RADII } from '../../theme/metrics';
 
-const SKELETON_DELAY_MS = 200;
 const ROW_OPACITIES = [0.8, 0.6, 0.4, 0.2];
 
-/** Placeholder rows, delayed so that a fast read shows no flash. */
+/** Placeholder rows. */
 export function Skeleton() {
   const styles = useStyles();
   const { t } = useTranslation();
-  const [isVisible, setIsVisible] = useState(false);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsVisible(true), SKELETON_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
-
-  if (!isVisible) return null;
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.rows}>
       {ROW_OPACITIES.map((opacity) => (

@@ -39,7 +39,7 @@ export function SplitView({ list, detail, placeholder, onCloseDetail }) {
 }
 
 const useStyles = createStyleHook(({ colours }) => ({
-  panes: { flex: 1, flexDirection: 'row' },
+  panes: { flex: 1, flexDirection: 'row', backgroundColor: colours.background },
   pane: { flex: 1 },
   listPane: { width: 370, borderRightWidth: 1, borderColor: colours.border },
 }));
