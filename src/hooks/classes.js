@@ -11,8 +11,8 @@ import { useServiceMutation, useServiceQuery } from './services';
 import { useTimetableMutation } from './timetableChanges';
 import { useTranslation } from './translation';
 
-export function useClasses() {
-  return useServiceQuery('classes', listClasses);
+export function useClasses(queryOptions) {
+  return useServiceQuery('classes', listClasses, undefined, queryOptions);
 }
 
 /** Returns a function that names a class by its activity, weekday and start time. */
@@ -22,9 +22,9 @@ export function useClassNameFormatter() {
 }
 
 /** Returns the classes that pass `isIncluded` as options for a FilterChip or an OptionSheet. */
-export function useClassOptions(isIncluded = () => true) {
+export function useClassOptions({ isIncluded = () => true, ...queryOptions } = {}) {
   const formatClassName = useClassNameFormatter();
-  const { data: classes = [] } = useClasses();
+  const { data: classes = [] } = useClasses(queryOptions);
   return classes
     .filter(isIncluded)
     .map((slot) => ({ value: slot.id, label: formatClassName(slot) }));

@@ -56,7 +56,7 @@ export function useEnrolmentTargets(slotId) {
 
 /** Returns, as options, the classes that a member of `slotId` can move to. */
 export function useMoveTargetOptions(slotId) {
-  return useClassOptions((slot) => slot.id !== slotId && !slot.isEnded);
+  return useClassOptions({ isIncluded: (slot) => slot.id !== slotId && !slot.isEnded });
 }
 
 export function useClassMember({ slotId, memberId }) {

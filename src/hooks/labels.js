@@ -10,30 +10,14 @@ import { useServiceMutation, useServiceQuery } from './services';
 export const isDuplicateLabel = (error) => error?.code === DUPLICATE_LABEL_ERROR;
 
 /** Reads the labels of `kind`, category or group, each with its `memberCount`. */
-export function useLabels(kind) {
-  return useServiceQuery('labels', listLabels, { kind });
+export function useLabels(kind, queryOptions) {
+  return useServiceQuery('labels', listLabels, { kind }, queryOptions);
 }
 
-export function useCategories() {
-  return useLabels('category');
-}
-
-export function useGroups() {
-  return useLabels('group');
-}
-
-function toOptions(labels = []) {
+/** Returns the labels of `kind` as options for a FilterChip or an OptionSheet. */
+export function useLabelOptions(kind, queryOptions) {
+  const { data: labels = [] } = useLabels(kind, queryOptions);
   return labels.map(({ id, name }) => ({ value: id, label: name }));
-}
-
-/** Returns the categories as options for a FilterChip or an OptionSheet. */
-export function useCategoryOptions() {
-  return toOptions(useCategories().data);
-}
-
-/** Returns the groups as options for a FilterChip or an OptionSheet. */
-export function useGroupOptions() {
-  return toOptions(useGroups().data);
 }
 
 /** The caller shows DUPLICATE_LABEL_ERROR under the name field. */

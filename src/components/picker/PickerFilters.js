@@ -1,5 +1,5 @@
 import { useClassOptions } from '../../hooks/classes';
-import { useCategoryOptions, useGroupOptions } from '../../hooks/labels';
+import { useLabelOptions } from '../../hooks/labels';
 import { useTranslation } from '../../hooks/translation';
 import { ChipRow } from '../ui/Chip';
 import { FilterChip } from '../ui/FilterChip';
@@ -8,9 +8,9 @@ import { FilterChip } from '../ui/FilterChip';
 export function PickerFilters({ filters, onChange }) {
   const { t } = useTranslation();
   const optionsByFilter = {
-    categoryId: useCategoryOptions(),
-    groupId: useGroupOptions(),
-    slotId: useClassOptions((slot) => slot.enrolledCount > 0),
+    categoryId: useLabelOptions('category'),
+    groupId: useLabelOptions('group'),
+    slotId: useClassOptions({ isIncluded: (slot) => slot.enrolledCount > 0 }),
   };
   const filterEntries = Object.entries(optionsByFilter).filter(([, options]) => options.length > 0);
   if (filterEntries.length === 0) return null;

@@ -1,6 +1,6 @@
 import { useLastBackupDate } from '../../hooks/backup';
 import { useHolidays } from '../../hooks/holidays';
-import { useCategories, useGroups } from '../../hooks/labels';
+import { useLabels } from '../../hooks/labels';
 import { usePlatform } from '../../hooks/services';
 import { useTranslation } from '../../hooks/translation';
 import { ListRow } from '../ui/ListRow';
@@ -11,8 +11,8 @@ import { LinkRow } from './LinkRow';
 export function RegisterSection() {
   const { t } = useTranslation();
   const rows = [
-    { name: 'categories', icon: 'pricetags', accent: 'indigo', query: useCategories() },
-    { name: 'groups', icon: 'people', accent: 'teal', query: useGroups() },
+    { name: 'categories', icon: 'pricetags', accent: 'indigo', query: useLabels('category') },
+    { name: 'groups', icon: 'people', accent: 'teal', query: useLabels('group') },
     { name: 'holidays', icon: 'sunny', accent: 'amber', query: useHolidays() },
   ];
   return (

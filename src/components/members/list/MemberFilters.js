@@ -1,5 +1,5 @@
 import { useClassOptions } from '../../../hooks/classes';
-import { useCategoryOptions, useGroupOptions } from '../../../hooks/labels';
+import { useLabelOptions } from '../../../hooks/labels';
 import { useMemberQuota } from '../../../hooks/members';
 import { useTranslation } from '../../../hooks/translation';
 import { Chip, ChipRow } from '../../ui/Chip';
@@ -8,12 +8,14 @@ import { FilterChip } from '../../ui/FilterChip';
 const BOOLEAN_FILTERS = ['hasValidExemption', 'hasNoContact', 'isArchived'];
 
 /** `onChange` receives only the filter that changed. An empty register has no filters. */
-export function MemberFilters({ filters, onChange }) {
+export function MemberFilters({ filters, isListLoaded, onChange }) {
   const { t } = useTranslation();
+  // The options would otherwise be read first, and delay the list.
+  const queryOptions = { enabled: isListLoaded };
   const optionsByFilter = {
-    categoryId: useCategoryOptions(),
-    groupId: useGroupOptions(),
-    slotId: useClassOptions(),
+    categoryId: useLabelOptions('category', queryOptions),
+    groupId: useLabelOptions('group', queryOptions),
+    slotId: useClassOptions(queryOptions),
   };
   if (useMemberQuota().data?.memberCount === 0) return null;
   return (

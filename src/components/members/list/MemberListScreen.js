@@ -88,7 +88,11 @@ export function MemberListScreen({ openMemberId, onOpenMember, onCloseMember }) 
   const header = (
     <>
       {titleBar}
-      <MemberFilters filters={chipFilters} onChange={changeChipFilters} />
+      <MemberFilters
+        filters={chipFilters}
+        isListLoaded={!membersQuery.isPending}
+        onChange={changeChipFilters}
+      />
     </>
   );
   const footer = isSelecting && (
