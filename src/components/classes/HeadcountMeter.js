@@ -43,6 +43,7 @@ export function HeadcountMeter({ slot, isDetailed }) {
         <ProgressBar
           label={t('classes.headcount.label')}
           total={slot.capacity}
+          isAnimated={Boolean(isDetailed)}
           segments={[{ accent: isOver ? 'red' : slot.colour, value: slot.enrolledCount }]}
         />
       )}

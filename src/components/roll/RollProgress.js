@@ -9,14 +9,29 @@ import { Badge } from '../ui/Badge';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 
+function StatusCount({ status, count }) {
+  const { t } = useTranslation();
+  const { accent, icon } = STATUS_APPEARANCE[status];
+  return (
+    <Badge
+      accessible
+      role="group"
+      aria-label={`${t(`common.status.${status}`)}, ${count}`}
+      accent={accent}
+      icon={icon}
+      label={count}
+      style={styles.badge}
+    />
+  );
+}
+
 export function RollProgress({ sessionKey, memberCount }) {
   const { t } = useTranslation();
   const { isNarrow } = useLayout();
   const countsByStatus = useCountsByStatus(sessionKey);
   const { attendedCount } = calculateAttendanceRate(countsByStatus);
   const segments = MARKED_STATUSES.map((status) => ({
-    status,
-    ...STATUS_APPEARANCE[status],
+    accent: STATUS_APPEARANCE[status].accent,
     value: countsByStatus[status] ?? 0,
   }));
   const remainder = countsByStatus.unmarked
@@ -38,20 +53,9 @@ export function RollProgress({ sessionKey, memberCount }) {
           {remainder}
         </Text>
         <View style={styles.badges}>
-          {segments
-            .filter((segment) => segment.value > 0)
-            .map(({ status, accent, icon, value }) => (
-              <Badge
-                key={status}
-                accessible
-                role="group"
-                aria-label={`${t(`common.status.${status}`)}, ${value}`}
-                accent={accent}
-                icon={icon}
-                label={value}
-                style={styles.badge}
-              />
-            ))}
+          {MARKED_STATUSES.filter((status) => countsByStatus[status] > 0).map((status) => (
+            <StatusCount key={status} status={status} count={countsByStatus[status]} />
+          ))}
         </View>
       </View>
     </View>

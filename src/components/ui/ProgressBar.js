@@ -4,15 +4,18 @@ import { createStyleHook, useTheme } from '../../hooks/theme';
 import { useTransitionStyle } from '../../hooks/transition';
 import { RADII } from '../../theme/metrics';
 
+function Segment({ accent, percentage, isAnimated }) {
+  const transition = useTransitionStyle('width');
+  const style = { width: `${percentage}%`, backgroundColor: useTheme().accents[accent].edge };
+  return isAnimated ? <Animated.View style={[transition, style]} /> : <View style={style} />;
+}
+
 /**
  * `segments` are `{ accent, value }`, drawn in order as shares of `total`. Turn `isAnimated` off in
  * a list, since an animated view is slow to mount.
  */
 export function ProgressBar({ label, segments, total, isAnimated = true }) {
   const styles = useStyles();
-  const { accents } = useTheme();
-  const transition = useTransitionStyle('width');
-  const Segment = isAnimated ? Animated.View : View;
   const sum = segments.reduce((subtotal, segment) => subtotal + segment.value, 0);
   const scale = Math.max(total, sum) || 1;
   return (
@@ -28,10 +31,9 @@ export function ProgressBar({ label, segments, total, isAnimated = true }) {
       {segments.map(({ accent, value }) => (
         <Segment
           key={accent}
-          style={[
-            isAnimated && transition,
-            { width: `${(100 * value) / scale}%`, backgroundColor: accents[accent].edge },
-          ]}
+          accent={accent}
+          percentage={(100 * value) / scale}
+          isAnimated={isAnimated}
         />
       ))}
     </View>
