@@ -1,7 +1,8 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { BREAKPOINTS } from '../theme/metrics';
-import { DARK_THEME, LIGHT_THEME } from '../theme/themes';
+import { LIGHT_THEME } from '../theme/themes';
+import { memoizeByKey } from '../utils/collections';
 
 export const ThemeContext = createContext(LIGHT_THEME);
 
@@ -11,10 +12,9 @@ export function useTheme() {
 
 /** Returns a hook that gives the style sheet `buildStyles(theme)` for the current theme. */
 export function createStyleHook(buildStyles) {
-  const lightStyles = StyleSheet.create(buildStyles(LIGHT_THEME));
-  const darkStyles = StyleSheet.create(buildStyles(DARK_THEME));
+  const getStyles = memoizeByKey((theme) => StyleSheet.create(buildStyles(theme)));
   return function useStyles() {
-    return useTheme().isDark ? darkStyles : lightStyles;
+    return getStyles(useTheme());
   };
 }
 

@@ -13,6 +13,8 @@ import { RegisterLegend } from './RegisterLegend';
 const CELL_SIZE = 48;
 const NAME_WIDTH = 220;
 const MAX_NAME_WIDTH_SHARE = 0.4;
+// The least that the header, the dates and the footer take from the window's height.
+const MIN_BARS_HEIGHT = 160;
 
 /**
  * Members down and sessions across, opened on the latest. The names sit outside the horizontal
@@ -26,7 +28,11 @@ export function RegisterGrid({ grid }) {
   const cellSize = Math.round(CELL_SIZE * textScale);
   const nameWidth = Math.round(Math.min(NAME_WIDTH * textScale, width * MAX_NAME_WIDTH_SHARE));
 
-  const rows = useVirtualWindow({ items: grid.members, itemSize: cellSize, viewportSize: height });
+  const rows = useVirtualWindow({
+    items: grid.members,
+    itemSize: cellSize,
+    viewportSize: height - MIN_BARS_HEIGHT,
+  });
   const columns = useVirtualWindow({
     items: grid.sessions,
     itemSize: cellSize,

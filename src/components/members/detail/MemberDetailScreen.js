@@ -6,6 +6,7 @@ import { useCloseScreen } from '../../../hooks/navigation';
 import { useMemberAttendanceCounts } from '../../../hooks/statistics';
 import { useTranslation } from '../../../hooks/translation';
 import { formatFullName } from '../../../utils/text';
+import { DeferredContent } from '../../ui/DeferredContent';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { MenuButton } from '../../ui/MenuButton';
@@ -69,10 +70,12 @@ function LoadedMember({ member, countsQuery, historyQuery }) {
       <AttendanceCard countsQuery={countsQuery} />
       <ContactsSection member={member} />
       <HistorySection memberId={member.id} historyQuery={historyQuery} />
-      <ClassesSection member={member} onEnrol={actions.enrolInClass} />
-      <ExemptionsSection member={member} />
-      <ObservationsSection member={member} />
-      <ProfileSection member={member} />
+      <DeferredContent>
+        <ClassesSection member={member} onEnrol={actions.enrolInClass} />
+        <ExemptionsSection member={member} />
+        <ObservationsSection member={member} />
+        <ProfileSection member={member} />
+      </DeferredContent>
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { FieldRow } from '../../form/Field';
 import { SelectField } from '../../form/SelectField';
 import { TextField } from '../../form/TextField';
 import { Card } from '../../ui/Card';
+import { DeferredContent } from '../../ui/DeferredContent';
 import { Section } from '../../ui/Section';
 import { CategoryField, GroupsField } from './LabelFields';
 import { PhotoField } from './PhotoField';
@@ -65,20 +66,22 @@ export function MemberFields({ member }) {
         />
         <MemberTextField name="address" multiline autoCapitalize="words" />
       </FormSection>
-      <FormSection title={t('members.form.membership')}>
-        <MemberTextField name="licenceNo" autoCapitalize="characters" autoCorrect={false} />
-        <CategoryField />
-        <GroupsField />
-      </FormSection>
-      <FormSection title={t('members.form.healthAndNotes')}>
-        <MemberTextField
-          name="medicalAlert"
-          multiline
-          placeholder={t('members.form.medicalAlertExample')}
-          hint={t('members.form.medicalAlertHint')}
-        />
-        <MemberTextField name="notes" multiline />
-      </FormSection>
+      <DeferredContent>
+        <FormSection title={t('members.form.membership')}>
+          <MemberTextField name="licenceNo" autoCapitalize="characters" autoCorrect={false} />
+          <CategoryField />
+          <GroupsField />
+        </FormSection>
+        <FormSection title={t('members.form.healthAndNotes')}>
+          <MemberTextField
+            name="medicalAlert"
+            multiline
+            placeholder={t('members.form.medicalAlertExample')}
+            hint={t('members.form.medicalAlertHint')}
+          />
+          <MemberTextField name="notes" multiline />
+        </FormSection>
+      </DeferredContent>
     </>
   );
 }
