@@ -16,12 +16,13 @@ function yieldToEventLoop() {
  * Returns the `onProgress(fraction)` that a long service awaits. It lets the screen paint, and
  * throws, synchronously, once `isCancelled()`.
  */
-function createProgressHandler(setFraction, isCancelled) {
+export function createProgressHandler(setFraction, isCancelled = () => false) {
   let nextPaintAtMs = Date.now() + PAINT_INTERVAL_MS;
 
   async function paintProgress(fraction) {
     nextPaintAtMs = Infinity;
-    setFraction(fraction);
+    // In whole percents, since a smaller step would render and animate the bar for nothing.
+    setFraction(Math.floor(100 * fraction) / 100);
     await yieldToEventLoop();
     // Counted from the end of the paint, so that a slow one cannot starve the job.
     nextPaintAtMs = Date.now() + PAINT_INTERVAL_MS;
@@ -75,11 +76,13 @@ export function useComputationJob(compute, input) {
     queryKey: ['computation', callerId, input],
     queryFn({ signal }) {
       const onProgress = createProgressHandler(setFraction, () => signal.aborted);
-      return compute({ ...input, onProgress }).finally(() => setFraction(null));
+      return compute({ ...input, onProgress });
     },
     staleTime: 'static',
     placeholderData: keepPreviousData,
     structuralSharing: false,
   });
+  // The bar then stays until the render that shows the result, which can itself be slow.
+  if (!query.isFetching && fraction !== null) setFraction(null);
   return { query, fraction };
 }

@@ -1,7 +1,7 @@
 import { insertEmergencyContacts } from '../../db/emergencyContacts';
 import { selectFullMembers } from '../../db/fullMembers';
 import { updateMembersArchived, upsertMembers } from '../../db/members';
-import { iterateChunks } from '../../utils/progress';
+import { iterateChunks, scaleProgress } from '../../utils/progress';
 import { normalizeSearchText } from '../../utils/text';
 import { listClasses } from '../classes/classes';
 import { getTimestamp } from '../clock';
@@ -11,6 +11,10 @@ import { readMemberQuota } from '../subscription/memberLimit';
 import { planImport } from './rosterPlanning';
 
 const PEOPLE_PER_CHUNK = 500;
+
+// The progress once each step before the writes has ended.
+const BASELINE_FRACTION = 0.1;
+const PLAN_FRACTION = 0.25;
 
 async function readImportBaseline(context, executor) {
   const { remainingCount } = await readMemberQuota(context, executor);
@@ -100,9 +104,12 @@ export function importRoster(
   { slotId, isOverCapacityConfirmed, onProgress, ...planInput },
 ) {
   return context.database.transaction(async (transaction) => {
-    const plan = planImport({ ...planInput, ...(await readImportBaseline(context, transaction)) });
+    const baseline = await readImportBaseline(context, transaction);
+    await onProgress?.(BASELINE_FRACTION);
+    const plan = planImport({ ...planInput, ...baseline });
     const changedPeople = [...plan.newPeople, ...plan.completedPeople];
-    const idByPerson = await writePeople(context, transaction, changedPeople, onProgress);
+    const onWriteProgress = scaleProgress(onProgress, PLAN_FRACTION, 1);
+    const idByPerson = await writePeople(context, transaction, changedPeople, onWriteProgress);
     const getMemberId = (person) => person.stored?.id ?? idByPerson.get(person);
 
     await updateMembersArchived(transaction, {

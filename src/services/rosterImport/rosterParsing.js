@@ -6,10 +6,14 @@ import { createMemberReader } from '../../csv/roster/memberReader';
 import { detectNameStyle, splitFullName, splitMarkedName } from '../../csv/roster/names';
 import { createRowInspector } from '../../csv/roster/rowDefects';
 import { findRosterSheetIndex, findTable } from '../../csv/roster/table';
-import { iterateChunks } from '../../utils/progress';
+import { iterateChunks, scaleProgress } from '../../utils/progress';
 import { createRosterRowSchema } from '../schemas/rosterRow';
 
 const ROWS_PER_CHUNK = 250;
+
+// The progress once each step before the validation has ended.
+const TABLE_FRACTION = 0.1;
+const ANALYSIS_FRACTION = 0.3;
 
 function listFieldTexts({ columns, rows }, field) {
   const { readText } = createCellReader(columns);
@@ -116,13 +120,17 @@ export async function parseRoster(sheets, { today, onProgress, ...choices }) {
   const table = findTable(sheets[sheetIndex], choices);
   const tableError = findTableError(table);
   if (tableError) return { sheetIndex, table, tableError, entries: [], errors: [] };
+  await onProgress?.(TABLE_FRACTION);
 
   const { rows, errors: defects } = separateDefectiveRows(table);
   const memberTable = { ...table, rows };
   const dates = analyzeDates(memberTable, { ...choices, today });
   const names = analyzeNames(memberTable, choices);
   const styles = { dateStyle: dates.style, nameStyle: names.style };
-  const { entries, errors } = await validateRows(memberTable, styles, { today, onProgress });
+  const { entries, errors } = await validateRows(memberTable, styles, {
+    today,
+    onProgress: scaleProgress(onProgress, ANALYSIS_FRACTION, 1),
+  });
   return {
     sheetIndex,
     table,
