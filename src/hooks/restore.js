@@ -5,6 +5,7 @@ import { restoreBackup } from '../services/backup/restore';
 import { useJob } from './job';
 import { usePlatform, useServiceMutation } from './services';
 import { useRestartApp } from './startup';
+import { useTranslation } from './translation';
 
 const MUTATION_OPTIONS = {
   isErrorHandled: isBackupError,
@@ -18,6 +19,7 @@ const MUTATION_OPTIONS = {
  */
 export function useRestoreFlow({ isRecovery }) {
   const { files, logError } = usePlatform();
+  const { t } = useTranslation();
   const restartApp = useRestartApp();
   const runPickFile = useServiceMutation(pickBackupFile, MUTATION_OPTIONS);
   const openJob = useJob(openBackup, MUTATION_OPTIONS);
@@ -45,8 +47,12 @@ export function useRestoreFlow({ isRecovery }) {
 
   async function replaceRegister() {
     const result = await restoreJob.runJob({ backup, isRecovery });
-    if (result.isSuccess) await restartApp({ toast: { key: 'backup.restore.done' } });
-    else if (isBackupError(result.error)) setState({ error: result.error });
+    if (result.isSuccess) {
+      const progressLabel = t('backup.restore.finishing');
+      await restartApp({ progressLabel, toast: { key: 'backup.restore.done' } });
+    } else if (isBackupError(result.error)) {
+      setState({ error: result.error });
+    }
   }
 
   return { file, backup, error, openJob, restoreJob, pickFile, submitPassword, replaceRegister };

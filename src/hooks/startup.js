@@ -6,25 +6,31 @@ import { openRegister } from '../services/register';
 import { createStore } from '../store/createStore';
 import { showToast } from '../store/toastSlice';
 import { AppError } from '../utils/AppError';
+import { createProgressHandler } from './job';
 import { createQueryClient } from './services';
 
 /** Holds `{ restartApp, lastRestart }` from useRuntime. */
 export const RestartContext = createContext(null);
 
 /**
- * Returns `restartApp({ nextRoute, toast })`, which reopens the register and remounts the app with
- * empty caches. It ends on Today, or on `nextRoute` above Today.
+ * Returns `restartApp({ nextRoute, toast, progressLabel })`, which reopens the register and remounts
+ * the app with empty caches. It ends on Today, or on `nextRoute` above Today. With a `progressLabel`,
+ * a slow restart shows its progress.
  */
 export function useRestartApp() {
   return useContext(RestartContext).restartApp;
 }
 
-async function startRuntime(platform, toast) {
+async function startRuntime(platform, { toast, onProgress }) {
   const store = createStore();
   if (toast) store.dispatch(showToast(toast));
   const runtime = { store, queryClient: createQueryClient({ platform, store }) };
   try {
-    return { ...runtime, context: await openRegister(platform), startupError: null };
+    return {
+      ...runtime,
+      context: await openRegister(platform, { onProgress }),
+      startupError: null,
+    };
   } catch (startupError) {
     if (!(startupError instanceof AppError)) platform.logError(startupError);
     return { ...runtime, context: { platform, database: null }, startupError };
@@ -32,30 +38,34 @@ async function startRuntime(platform, toast) {
 }
 
 /**
- * Returns `{ runtime, restartApp, lastRestart }`. `runtime` is null while the register is opening.
- * `lastRestart` holds the options of the latest restart, and is null after a launch.
+ * Returns `{ runtime, fraction, restartApp, lastRestart }`. While the register is opening, `runtime`
+ * is null and `fraction` is its progress if that is slow. `lastRestart` holds the options of the latest
+ * restart, and is null after a launch.
  */
 export function useRuntime(platform) {
   const [runtime, setRuntime] = useState(null);
   const [lastRestart, setLastRestart] = useState(null);
+  const [fraction, setFraction] = useState(null);
 
   useEffect(() => {
-    startRuntime(platform, lastRestart?.toast).then(setRuntime);
+    const onProgress = createProgressHandler(setFraction);
+    startRuntime(platform, { toast: lastRestart?.toast, onProgress }).then(setRuntime);
   }, [platform, lastRestart]);
 
   const restartApp = useCallback(
-    async ({ nextRoute, toast } = {}) => {
+    async (options) => {
       // The screens unmount first, so that none starts a query on the closed database.
       setRuntime(null);
+      setFraction(null);
       await runtime.queryClient.cancelQueries();
       // After a restore or an erase, a write to this database would be lost, so the restart goes on.
       await runtime.context.database?.close().catch(platform.logError);
-      setLastRestart({ nextRoute, toast });
+      setLastRestart({ ...options });
     },
     [platform, runtime],
   );
 
-  return { runtime, restartApp, lastRestart };
+  return { runtime, fraction, restartApp, lastRestart };
 }
 
 /** Leaves the launch URL, which the router opens again when a restart remounts it. */

@@ -36,9 +36,10 @@ async function deleteUnusedDatabases({ sqlite }, keyRecord) {
 
 /**
  * Opens the register, creating it at first launch, and returns the context that every other
- * service takes as its first parameter: `{ platform, database, photoKey }`.
+ * service takes as its first parameter: `{ platform, database, photoKey }`. `onProgress` follows the
+ * deletion of unused photos, which is long after a restore.
  */
-export async function openRegister(platform) {
+export async function openRegister(platform, { onProgress } = {}) {
   const keyRecord = await loadKeyRecord(platform);
   const database = await openDatabase(platform.sqlite, keyRecord);
   const context = { platform, database, photoKey: derivePhotoKey(keyRecord.keyHex) };
@@ -50,7 +51,7 @@ export async function openRegister(platform) {
   await writeKeyRecord(platform.keyStore, keyRecord).catch(platform.logError);
   await recoverPendingPhoto(context).catch(platform.logError);
   await platform.files.deleteTemporaryFiles().catch(platform.logError);
-  await deleteOrphanPhotos(context).catch(platform.logError);
+  await deleteOrphanPhotos(context, onProgress).catch(platform.logError);
   return context;
 }
 

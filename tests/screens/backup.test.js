@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { setPasscode } from '../../src/services/lock/passcode';
+import { writePhoto } from '../../src/services/members/photos';
 import { getSettings } from '../../src/services/settings';
 import {
   createBackupBytes,
@@ -160,6 +161,19 @@ describe('restore', () => {
 
     expect(await listStoredFiles(platform)).toEqual(originalFiles);
     expect(listCachedFiles(platform)).toEqual([]);
+  });
+
+  test('shows a progress bar while many replaced photos are deleted', async () => {
+    const { context, platform, file } = await renderSampleApp('/settings/restore');
+    for (let index = 0; index < 50; index += 1) await writePhoto(context, new Uint8Array(1));
+    const { deleteFile } = platform.photoStore;
+    platform.photoStore.deleteFile = (fileName) =>
+      new Promise((resolve) => setTimeout(() => resolve(deleteFile(fileName)), 1000));
+
+    await submitRestore(platform, file);
+
+    expect(await screen.findByRole('progressbar', { name: 'Finishing the restore' })).toBeVisible();
+    expect(await screen.findByText('Backup restored')).toBeOnTheScreen();
   });
 
   test('asks for the passcode once', async () => {

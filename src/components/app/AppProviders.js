@@ -18,11 +18,13 @@ const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.
 /** Opens the register on `platform` and provides everything that the routes need. */
 export function AppProviders({ platform, children }) {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
-  const { runtime, ...restart } = useRuntime(platform);
+  const { runtime, fraction, ...restart } = useRuntime(platform);
   // Outside the runtime, so that a restart neither locks nor unlocks the app.
   const lock = useLockTimer(platform.clock);
   // A font that fails to load leaves the system font in its place.
-  if (!runtime || !(areFontsLoaded || fontError)) return <OpeningScreen />;
+  if (!runtime || !(areFontsLoaded || fontError)) {
+    return <OpeningScreen label={restart.lastRestart?.progressLabel} fraction={fraction} />;
+  }
 
   return (
     <GestureHandlerRootView>

@@ -1,6 +1,7 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { selectMemberPhotos } from '../../db/photos';
 import { splitIntoChunks } from '../../utils/collections';
+import { iterateChunks } from '../../utils/progress';
 import { waitForAll } from '../../utils/resources';
 import { consumeFile } from '../temporaryFiles';
 
@@ -53,20 +54,20 @@ export async function runWithNewPhoto(context, jpegBase64, task) {
   }
 }
 
-export async function deletePhotoFiles(photoStore, fileNames) {
-  for (const batch of splitIntoPhotoBatches(fileNames)) {
+export async function deletePhotoFiles(photoStore, fileNames, onProgress) {
+  for await (const batch of iterateChunks(fileNames, PHOTOS_PER_BATCH, onProgress)) {
     await waitForAll(batch.map((fileName) => photoStore.deleteFile(fileName)));
   }
 }
 
 /** Deletes the photo files that no member refers to. */
-export async function deleteOrphanPhotos({ platform, database }) {
+export async function deleteOrphanPhotos({ platform, database }, onProgress) {
   const photoPaths = new Set(
     (await selectMemberPhotos(database)).map(({ photoPath }) => photoPath),
   );
   const fileNames = await platform.photoStore.listFileNames();
   const orphanNames = fileNames.filter((fileName) => !photoPaths.has(fileName));
-  await deletePhotoFiles(platform.photoStore, orphanNames);
+  await deletePhotoFiles(platform.photoStore, orphanNames, onProgress);
 }
 
 /** Returns the image at `uri`, resized, as base64. Both plaintext cache files are deleted. */
