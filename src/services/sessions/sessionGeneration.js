@@ -1,3 +1,4 @@
+import { memoizeByKey } from '../../utils/collections';
 import {
   addDays,
   countDaysBetween,
@@ -7,6 +8,8 @@ import {
   listDates,
 } from '../../utils/dates';
 import { getScheduleOnDate } from '../classes/schedules';
+
+const listSchedules = (slot) => [...slot.earlierSchedules, slot];
 
 function findFirstSessionDate(slot) {
   let date = slot.fromDate;
@@ -49,9 +52,8 @@ function createUnstoredSession(slot, date) {
 
 /** Returns whether starting `slot` on `fromDate` would move its sessions to the other weeks. */
 export function isSwappingAlternateWeeks(slot, fromDate) {
-  const schedules = [...slot.earlierSchedules, slot];
   return (
-    schedules.some((schedule) => schedule.intervalWeeks === 2) &&
+    listSchedules(slot).some((schedule) => schedule.intervalWeeks === 2) &&
     !isEvenWeekSinceFirstSession(slot, findFirstSessionDate({ ...slot, fromDate }))
   );
 }
@@ -62,11 +64,14 @@ export function findHoliday(holidays, date) {
 
 /** Generates the sessions of `slots` from `startDate` to `endDate`, outside `holidays`. */
 export function generateSessions({ slots, holidays, startDate, endDate }) {
+  const listWeekdaySlots = memoizeByKey((weekday) =>
+    slots.filter((slot) => listSchedules(slot).some((schedule) => schedule.weekday === weekday)),
+  );
   return listDates({ startDate, endDate })
     .filter((date) => !findHoliday(holidays, date))
     .flatMap((date) => {
       const day = { date, weekday: getWeekday(date) };
-      return slots
+      return listWeekdaySlots(day.weekday)
         .filter((slot) => isScheduledOnDay(slot, day))
         .map((slot) => createUnstoredSession(slot, date));
     });
