@@ -173,9 +173,12 @@ class AppDriver {
     return this.advanceClock(LONGEST_TOAST_MS);
   }
 
-  /** Holds every SQL statement during `runSteps`, which keeps a loading or busy state on screen. */
-  async pauseDatabase(runSteps) {
-    await this.page.evaluate(() => window.pageMonitor.pauseDatabase());
+  /**
+   * Holds the SQL statements of `runSteps`, from the first that contains `sqlText`, which keeps a
+   * loading or busy state on screen.
+   */
+  async pauseDatabase(runSteps, sqlText = '') {
+    await this.page.evaluate((text) => window.pageMonitor.pauseDatabase(text), sqlText);
     await runSteps();
     await this.page.evaluate(() => window.pageMonitor.resumeDatabase());
     await this.waitUntilIdle();

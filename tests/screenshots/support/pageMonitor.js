@@ -4,11 +4,17 @@ function installPageMonitor() {
   const requestFrame = window.requestAnimationFrame.bind(window);
   let idleFrameCount = 0;
   let pendingRequestCount = 0;
-  // Null unless the database is paused.
-  let deferredRequests = null;
+  // The database pauses at the first request that contains `pauseText`, unless that is null.
+  let pauseText = null;
+  let deferredRequests = [];
 
   function recordActivity() {
     idleFrameCount = 0;
+  }
+
+  function shouldDeferRequest(message) {
+    if (pauseText === null) return false;
+    return deferredRequests.length > 0 || JSON.stringify(message).includes(pauseText);
   }
 
   window.Worker = class extends window.Worker {
@@ -21,7 +27,7 @@ function installPageMonitor() {
     }
 
     postMessage(message) {
-      if (deferredRequests) {
+      if (shouldDeferRequest(message)) {
         deferredRequests.push(() => this.postMessage(message));
         return;
       }
@@ -53,13 +59,14 @@ function installPageMonitor() {
       }
     },
 
-    pauseDatabase() {
-      deferredRequests = [];
+    pauseDatabase(sqlText) {
+      pauseText = sqlText;
     },
 
     resumeDatabase() {
       const requests = deferredRequests;
-      deferredRequests = null;
+      pauseText = null;
+      deferredRequests = [];
       requests.forEach((sendRequest) => sendRequest());
     },
   };

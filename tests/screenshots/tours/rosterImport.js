@@ -1,5 +1,7 @@
 const createFile = (name, text) => ({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
 
+const LONG_ROW_COUNT = 5000;
+
 // Ambiguous dates, the longest names, an unknown column and an invalid row.
 const ROSTER_CSV = `Nom;Prénom;Né(e) le;Régime
 ARNAUD;Capucine;04/06/2015;Externe
@@ -36,6 +38,18 @@ async function visitPreview(app, captureState) {
   await captureState('preview-end');
 }
 
+async function visitLongImport(app, captureState) {
+  const rows = Array.from({ length: LONG_ROW_COUNT }, (_, index) => `Martin ${index};Léa`);
+  await app.openUrl('/import');
+  const file = createFile('school.csv', ['Nom;Prénom', ...rows].join('\n'));
+  await app.pickFile('rosterImport.source.chooseFile', file);
+  await app.pauseDatabase(async () => {
+    await app.pressButton('rosterImport.actions.import', { count: LONG_ROW_COUNT });
+    await app.waitForText('rosterImport.importing');
+    await captureState('importing');
+  }, 'COMMIT');
+}
+
 async function runTour(app, captureState) {
   await app.openUrl('/import?scenario=demo');
   await visitSources(app, captureState);
@@ -43,6 +57,7 @@ async function runTour(app, captureState) {
   await app.pressButton('rosterImport.actions.import', { count: 4 });
   await app.waitForText('rosterImport.result.title');
   await captureState('result');
+  await visitLongImport(app, captureState);
 }
 
 module.exports = { runTour };

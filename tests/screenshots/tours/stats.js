@@ -66,12 +66,24 @@ async function visitEmptyPeriod(app, captureState) {
   await app.pressButton('common.actions.clearFilters');
 }
 
+async function visitLoadingTable(app, captureState) {
+  // Only the member table's query has this column.
+  const sqlText = 'recordCount';
+  await app.pauseDatabase(async () => {
+    await app.openTab('stats');
+    await app.page.getByRole('progressbar', { name: app.t('common.loading') }).waitFor();
+    await app.scrollToEnd();
+    await captureState('table-loading');
+  }, sqlText);
+  await app.scrollToStart();
+}
+
 async function runTour(app, captureState) {
   // Stats links to this list only from four streaks up, and the demo club has fewer.
   await app.openUrl('/stats/absences?scenario=crowded');
   await captureState('absence-streaks');
   await app.goBack();
-  await app.openTab('stats');
+  await visitLoadingTable(app, captureState);
   await captureState('overview');
   await visitSheets(app, captureState);
   await visitLists(app, captureState);
