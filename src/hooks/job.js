@@ -21,7 +21,7 @@ export function createProgressHandler(setFraction, isCancelled = () => false) {
 
   async function paintProgress(fraction) {
     nextPaintAtMs = Infinity;
-    // In whole percents, since a smaller step would render and animate the bar for nothing.
+    // In whole percents, since a smaller step would render the bar with no visible change.
     setFraction(Math.floor(100 * fraction) / 100);
     await yieldToEventLoop();
     // Counted from the end of the paint, so that a slow one cannot starve the job.

@@ -53,14 +53,14 @@ export function useRuntime(platform) {
   }, [platform, lastRestart]);
 
   const restartApp = useCallback(
-    async (options) => {
+    async ({ nextRoute, toast, progressLabel } = {}) => {
       // The screens unmount first, so that none starts a query on the closed database.
       setRuntime(null);
       setFraction(null);
       await runtime.queryClient.cancelQueries();
       // After a restore or an erase, a write to this database would be lost, so the restart goes on.
       await runtime.context.database?.close().catch(platform.logError);
-      setLastRestart({ ...options });
+      setLastRestart({ nextRoute, toast, progressLabel });
     },
     [platform, runtime],
   );

@@ -37,7 +37,7 @@ describe('search and filters', () => {
     expect(await screen.findByText('1 result')).toBeOnTheScreen();
   });
 
-  test('does not call the register empty while a search without matches is cleared', async () => {
+  test('does not show the empty state while a search without matches is cleared', async () => {
     await openScreen('/members');
     await typeText('Name, phone or licence number', 'zzz');
 

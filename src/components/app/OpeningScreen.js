@@ -7,14 +7,14 @@ import { Text } from '../ui/Text';
 
 /**
  * Shown while the register opens: under the splash screen at launch, and alone during a restart. A
- * `label` and a `fraction` replace the spinner with a progress bar.
+ * `label` and a `fraction` above 0 replace the spinner with a progress bar.
  */
 export function OpeningScreen({ label, fraction }) {
   const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
   return (
     <ThemeContext value={theme}>
       <View style={[styles.screen, { backgroundColor: theme.colours.background }]}>
-        {label && fraction !== null ? (
+        {label && fraction > 0 ? (
           <View style={styles.progress}>
             <Text weight="semibold" align="center">
               {label}

@@ -35,8 +35,9 @@ function renderState(query) {
 export function QueryState({ query, hasMargin, children }) {
   if (hasUsableData(query)) return children(query.data);
   const state = renderState(query);
+  // The key starts the delay again after Retry.
   return (
-    <Fallback query={query}>
+    <Fallback key={query.status} query={query}>
       {hasMargin ? <ScrollView contentContainerStyle={styles.margin}>{state}</ScrollView> : state}
     </Fallback>
   );
