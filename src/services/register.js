@@ -36,8 +36,8 @@ async function deleteUnusedDatabases({ sqlite }, keyRecord) {
 
 /**
  * Opens the register, creating it at first launch, and returns the context that every other
- * service takes as its first parameter: `{ platform, database, photoKey }`. `onProgress` follows the
- * deletion of unused photos, which is long after a restore.
+ * service takes as its first parameter: `{ platform, database, photoKey }`. `onProgress` reports the
+ * deletion of unused photos, of which a restore can leave thousands.
  */
 export async function openRegister(platform, { onProgress } = {}) {
   const keyRecord = await loadKeyRecord(platform);
