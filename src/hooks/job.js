@@ -69,7 +69,7 @@ export function useJob(service, { isErrorHandled, ...options } = {}) {
  * result may depend while the caller is mounted. Returns its `query`, which keeps the previous result
  * meanwhile, and its `fraction`, which is null unless a run is slow.
  */
-export function useComputationJob(compute, input) {
+export function useComputationJob(compute, input, { enabled }) {
   const callerId = useId();
   const [fraction, setFraction] = useState(null);
   const query = useQuery({
@@ -78,6 +78,7 @@ export function useComputationJob(compute, input) {
       const onProgress = createProgressHandler(setFraction, () => signal.aborted);
       return compute({ ...input, onProgress });
     },
+    enabled,
     staleTime: 'static',
     placeholderData: keepPreviousData,
     structuralSharing: false,

@@ -25,10 +25,14 @@ export function useImportBaseline() {
 }
 
 /** Parses `sheets` with the leader's `choices`. Returns them beside the result of useComputationJob. */
-export function useRosterParsing(sheets) {
+export function useRosterParsing(sheets, options) {
   const today = useToday();
   const [choices, setChoices] = useState({});
-  const job = useComputationJob((input) => parseRoster(sheets, input), { ...choices, today });
+  const job = useComputationJob(
+    (input) => parseRoster(sheets, input),
+    { ...choices, today },
+    options,
+  );
   return { ...job, choices, setChoices };
 }
 

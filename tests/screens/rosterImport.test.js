@@ -141,6 +141,17 @@ test('reports the rows skipped at the free limit', async () => {
   expect(await screen.findByText('2 rows were skipped')).toBeOnTheScreen();
 });
 
+test('shows the preview after Retry when reading the stored members failed', async () => {
+  const context = await createTestContext();
+  failStatements(context.platform, /FROM emergencyContacts AS contacts/);
+  await previewFile('firstName,lastName\nAdam,Roux', { context });
+  context.platform.sqlite.onStatement = null;
+
+  await pressControl('Retry');
+
+  expect(await screen.findByRole('button', { name: 'Import 1 member' })).toBeOnTheScreen();
+});
+
 test('stays on the preview when the write fails', async () => {
   const context = await previewFile('Name\nLéa Roux');
   failStatements(context.platform, /INSERT INTO "members"/);

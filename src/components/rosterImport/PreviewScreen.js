@@ -102,8 +102,9 @@ export function PreviewScreen(props) {
   const { source, onBack } = props;
   const { t } = useTranslation();
   const baselineQuery = useImportBaseline();
-  const parsing = useRosterParsing(source.sheets);
-  const pendingQuery = [parsing.query, baselineQuery].find((query) => !query.data);
+  // Parsing comes last, so that the preview directly follows its progress bar.
+  const parsing = useRosterParsing(source.sheets, { enabled: Boolean(baselineQuery.data) });
+  const pendingQuery = [baselineQuery, parsing.query].find((query) => !query.data);
 
   if (!pendingQuery) {
     return <Preview parsing={parsing} baseline={baselineQuery.data} {...props} />;
